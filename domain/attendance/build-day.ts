@@ -1,0 +1,128 @@
+import type { DayFrame } from '../branch/hours';
+import { MINUTE, minutesBetween } from '../common/calendar';
+import type {
+  Attendance,
+  Correction,
+  Doubt,
+  Session,
+  Span,
+  Tap,
+} from './model';
+import { replayTaps, type Stretch } from './replay';
+import { totalsOf } from './totals';
+
+interface Interval {
+  from: number;
+  to: number;
+}
+
+const intervalOf = (
+  { inAt, outAt }: Span,
+  correction: Correction,
+): Interval => ({
+  from: inAt,
+  to: outAt ?? Math.max(inAt, correction.at),
+});
+
+/** What is left of the stretches once an interval is taken out of them. */
+function cutOut(stretches: Stretch[], { from, to }: Interval) {
+  return stretches.flatMap(stretch => {
+    const end = stretch.outAt ?? Infinity;
+    const left: Stretch[] = [];
+    if (stretch.inAt < from) {
+      left.push(
+        end <= from ? stretch : { ...stretch, outAt: from, status: 'closed' },
+      );
+    }
+    if (end > to) {
+      left.push({ ...stretch, inAt: Math.max(stretch.inAt, to) });
+    }
+    return left;
+  });
+}
+
+function applyCorrection(
+  stretches: Stretch[],
+  correction: Correction,
+): Stretch[] {
+  const { before, after } = correction;
+  if (after?.outAt === null) {
+    // The replay has opened this session; only what it replaces is left to remove.
+    return before && before.inAt <= after.inAt
+      ? cutOut(stretches, { from: before.inAt, to: after.inAt })
+      : stretches;
+  }
+  const kept = before
+    ? cutOut(stretches, intervalOf(before, correction))
+    : stretches;
+  return after
+    ? [
+        ...cutOut(kept, intervalOf(after, correction)),
+        { ...after, source: 'manual', status: 'closed' },
+      ]
+    : kept;
+}
+
+function isSettledBy(correction: Correction, doubt: Doubt) {
+  const covers = (span: Span | null) => {
+    const interval = span && intervalOf(span, correction);
+    // Teachers type whole minutes, and taps have seconds.
+    const slack = doubt.kind === 'noEntry' ? MINUTE : 0;
+    return (
+      interval && interval.from <= doubt.at && doubt.at <= interval.to + slack
+    );
+  };
+  return (
+    covers(correction.before) ||
+    covers(correction.after) ||
+    correction.settles.some(
+      ({ kind, at }) => kind === doubt.kind && at === doubt.at,
+    )
+  );
+}
+
+function attendanceOf(
+  first: Session | undefined,
+  frame: DayFrame,
+  now: number,
+): Attendance | null {
+  if (first) {
+    return first.inAt <= frame.lateAt ? 'onTime' : 'late';
+  }
+  return now >= frame.closesAt && !frame.closed ? 'absent' : null;
+}
+
+export interface DaySources {
+  frame: DayFrame;
+  taps: Tap[];
+  corrections: Correction[];
+}
+
+/** One student's day, from its taps and its corrections alone. */
+export function buildDay(
+  { frame, taps, corrections }: DaySources,
+  now: number,
+) {
+  const replay = replayTaps(taps, corrections, frame.closesAt, now);
+  const sessions = corrections
+    .reduce(applyCorrection, replay.stretches)
+    .sort((a, b) => a.inAt - b.inAt)
+    .map((stretch): Session => ({
+      ...stretch,
+      minutes: minutesBetween(stretch.inAt, stretch.outAt ?? stretch.inAt),
+    }));
+  const doubts = replay.doubts.filter(
+    doubt => !corrections.some(correction => isSettledBy(correction, doubt)),
+  );
+  return {
+    outcomes: replay.outcomes,
+    day: {
+      sessions,
+      doubts,
+      needsLook: doubts.length > 0,
+      corrected: corrections.some(({ kind }) => kind !== 'confirm'),
+      attendance: attendanceOf(sessions[0], frame, now),
+      ...totalsOf(sessions),
+    },
+  };
+}

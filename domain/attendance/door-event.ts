@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { badgeNumber } from '../branch/calls';
+import type { BadgeHolder } from '../branch/model';
+import { DAY, MINUTE, wholeSeconds } from '../common/calendar';
+import type { HoldReason } from './model';
+
+export const MAX_BATCH = 500;
+/** A usual day has about eight. The limit keeps a stuck reader from filling a document. */
+export const MAX_TAPS_A_DAY = 1000;
+const MAX_AHEAD = 5 * MINUTE;
+const MAX_AGE = 31 * DAY;
+
+export const doorEvent = z.object({
+  badge: badgeNumber,
+  direction: z.enum(['in', 'out']),
+  at: z.iso
+    .datetime({
+      offset: true,
+      error:
+        'Expected a time with its offset, such as 2027-03-08T08:50:00+09:00',
+    })
+    .refine(
+      text => text >= '1900' && text < '3000',
+      'Expected a year from 1900 to 2999',
+    )
+    .transform(text => wholeSeconds(Date.parse(text))),
+});
+
+export type DoorEvent = z.output<typeof doorEvent>;
+
+/** Whose event it is, by who held the badge at its own time, and whether it counts. */
+export function judgeEvent(
+  at: number,
+  receivedAt: number,
+  holders: BadgeHolder[],
+): { studentId: string | null; held: HoldReason | null } {
+  const studentId =
+    holders.find(
+      ({ startsAt, endsAt }) => startsAt <= at && at < (endsAt ?? Infinity),
+    )?.studentId ?? null;
+  if (at > receivedAt + MAX_AHEAD) {
+    return { studentId, held: 'ahead' };
+  }
+  if (at < receivedAt - MAX_AGE) {
+    return { studentId, held: 'tooOld' };
+  }
+  if (studentId) {
+    return { studentId, held: null };
+  }
+  const early = holders.some(({ startsAt }) => at < startsAt);
+  return { studentId, held: early ? 'beforeEnrollment' : 'unknownBadge' };
+}

@@ -1,0 +1,82 @@
+export type Role = 'student' | 'parent' | 'teacher';
+
+export interface Contact {
+  email: string | null;
+  /** E.164. */
+  phone: string | null;
+}
+
+/** A member. The id is also their Firebase Auth uid. */
+export interface User extends Contact {
+  id: string;
+  role: Role;
+  name: string;
+  branchId: string;
+  /** Every branch that the member belongs to; a parent has each child's. */
+  branchIds: string[];
+  /** Whose records they may read as family: a student's own, a parent's children's. */
+  studentIds: string[];
+  manager: boolean;
+  /** False once the branch has removed the member. */
+  active: boolean;
+  /** The ID or e-mail that they sign in with; null while they have no sign-in. */
+  login: string | null;
+  /** Sign-ins older than this, in epoch seconds, are refused. */
+  validSince: number;
+  createdAt: number;
+}
+
+export interface ParentLink {
+  id: string;
+  parentId: string;
+  parentName: string;
+  studentId: string;
+  branchId: string;
+  invitedByName: string;
+  createdAt: number;
+}
+
+export const parentLinkId = (parentId: string, studentId: string) =>
+  `${parentId}_${studentId}`;
+
+/** Stored under its code. */
+export interface Invitation extends Contact {
+  id: string;
+  code: string;
+  role: Role;
+  manager: boolean;
+  name: string;
+  branchId: string;
+  studentId: string | null;
+  /** The uid that the new account gets. It names the invitation without showing its code. */
+  memberId: string;
+  /** Null when an operator issued it. */
+  issuedBy: string | null;
+  issuedByName: string;
+  expiresAt: number;
+  usedBy: string | null;
+  /** Set while one redemption is making its account. */
+  claimedAt: number | null;
+}
+
+/** Reserves an ID or e-mail for one member. */
+export interface Login {
+  id: string;
+  userId: string;
+  authEmail: string;
+}
+
+export interface Attempts {
+  id: string;
+  count: number;
+  expiresAt: number;
+}
+
+/** How a code reached its owner. Otherwise the issuer shares it by hand. */
+export type Delivery = 'email' | 'sms' | 'noContact' | 'notSetUp' | 'failed';
+
+export interface IssuedCode {
+  code: string;
+  expiresAt: number;
+  delivery: Delivery;
+}

@@ -1,0 +1,21 @@
+import type { z } from 'zod';
+import { authCalls } from './auth/calls';
+import { branchCalls } from './branch/calls';
+
+/** Every callable function: who may call it, what it takes and what it gives. */
+export const calls = {
+  ...authCalls,
+  ...branchCalls,
+};
+
+export type Calls = typeof calls;
+export type CallName = keyof Calls;
+export type CallInput<N extends CallName> = z.input<Calls[N]['input']>;
+export type CheckedInput<N extends CallName> = z.output<Calls[N]['input']>;
+export type CallOutput<N extends CallName> = Calls[N] extends {
+  output: z.ZodType<infer Output>;
+}
+  ? Output
+  : void;
+
+export const FUNCTIONS_REGION = 'asia-northeast3';

@@ -1,0 +1,32 @@
+import type {
+  AttendanceSession,
+  DailyStat,
+  TerminalEvent,
+} from './attendance/model';
+import type {
+  Attempts,
+  Invitation,
+  Login,
+  ParentLink,
+  User,
+} from './auth/model';
+import type { Badge, Branch, Seat, Student, Terminal } from './branch/model';
+
+/** Every Firestore collection, with the type of its documents. */
+export interface Collections {
+  users: User;
+  parentLinks: ParentLink;
+  invitations: Invitation;
+  logins: Login;
+  attempts: Attempts;
+  branches: Branch;
+  students: Student;
+  seats: Seat;
+  badges: Badge;
+  terminals: Terminal;
+  terminalEvents: TerminalEvent;
+  attendanceSessions: AttendanceSession;
+  dailyStats: DailyStat;
+}
+
+export type CollectionName = keyof Collections;

@@ -1,0 +1,59 @@
+/** Every reason for which a request is refused, with its callable status. */
+export const REFUSALS = {
+  signedOut: 'unauthenticated',
+  forbidden: 'permission-denied',
+  invalid: 'invalid-argument',
+  notFound: 'not-found',
+  offline: 'unavailable',
+  tooManyTries: 'resource-exhausted',
+
+  wrongPassword: 'permission-denied',
+  notMember: 'permission-denied',
+  codeUnknown: 'not-found',
+  codeUsed: 'failed-precondition',
+  codeExpired: 'failed-precondition',
+  codeNotForParent: 'failed-precondition',
+  alreadyLinked: 'already-exists',
+  alreadyJoined: 'failed-precondition',
+  loginTaken: 'already-exists',
+  badgeTaken: 'already-exists',
+  seatTaken: 'already-exists',
+  nameTaken: 'already-exists',
+  badPhone: 'invalid-argument',
+  noSuchTeacher: 'not-found',
+} as const;
+
+export type Reason = keyof typeof REFUSALS;
+
+/** Values for the reason's sentence. `field` names the input at fault. */
+export type RefusalFacts = { field?: string } & Record<
+  string,
+  string | number | undefined
+>;
+
+export class Refusal extends Error {
+  constructor(
+    readonly reason: Reason,
+    readonly facts: RefusalFacts = {},
+    message: string = reason,
+  ) {
+    super(message);
+  }
+}
+
+export const isRefusal = (error: unknown, ...reasons: Reason[]) =>
+  error instanceof Refusal && reasons.includes(error.reason);
+
+export function refuseUnless(
+  condition: unknown,
+  reason: Reason,
+  facts?: RefusalFacts,
+): asserts condition {
+  if (!condition) {
+    throw new Refusal(reason, facts);
+  }
+}
+
+/** The `code` that Firebase's SDKs and native modules put on their errors. */
+export const codeOf = (error: unknown) =>
+  (error as { code?: string | number } | null)?.code;

@@ -1,0 +1,146 @@
+import { isEqual, pick, sortBy, uniqBy } from 'es-toolkit';
+import { buildDay } from '../../../domain/attendance/build-day';
+import {
+  dailyStatId,
+  type Correction,
+  type DailyStat,
+  type Tap,
+} from '../../../domain/attendance/model';
+import { tapKey } from '../../../domain/attendance/replay';
+import { branchDateAt, frameOf } from '../../../domain/branch/hours';
+import type { Branch, Student } from '../../../domain/branch/model';
+import type { IsoDate } from '../../../domain/common/calendar';
+import { doc, patch, readAll, type Transaction } from '../common/store';
+
+export interface StudentDay {
+  studentId: string;
+  date: IsoDate;
+}
+
+function writeSessions(
+  tx: Transaction,
+  stat: DailyStat,
+  before: DailyStat | undefined,
+) {
+  const { studentId, branchId, date, sessions } = stat;
+  const stored = before?.sessions ?? [];
+  for (
+    let index = 0;
+    index < Math.max(sessions.length, stored.length);
+    index++
+  ) {
+    const ref = doc('attendanceSessions', `${stat.id}_${index}`);
+    const session = sessions[index];
+    if (!session) {
+      tx.delete(ref);
+    } else if (!isEqual(session, stored[index])) {
+      tx.set(ref, { ...session, id: ref.id, studentId, branchId, date });
+    }
+  }
+}
+
+function writeLiveStatus(
+  tx: Transaction,
+  student: Student,
+  stat: DailyStat,
+  today: IsoDate,
+) {
+  const shownDate = student.live?.date ?? '';
+  const isLive =
+    stat.date === shownDate ||
+    (stat.date > shownDate && stat.date >= today && stat.sessions.length > 0);
+  const status = {
+    hasAttended: student.hasAttended || stat.sessions.length > 0,
+    live: isLive
+      ? pick(stat, [
+          'date',
+          'frame',
+          'sessions',
+          'attendance',
+          'doubts',
+          'corrected',
+        ])
+      : student.live,
+  };
+  if (!isEqual(status, pick(student, ['hasAttended', 'live']))) {
+    Object.assign(student, status);
+    patch(tx, doc('students', student.id), status);
+  }
+}
+
+/**
+ * Reads some student-days inside a transaction, for rebuilding. This is the
+ * one place that writes a day's stat, its sessions and the live status.
+ */
+export async function openDayBook(
+  tx: Transaction,
+  branch: Branch,
+  days: StudentDay[],
+  now: number,
+) {
+  const refs = days.flatMap(({ studentId, date }) => [
+    doc('students', studentId),
+    doc('dailyStats', dailyStatId(studentId, date)),
+  ]);
+  const found = await readAll(
+    uniqBy(refs, ref => ref.id),
+    tx,
+  );
+  const documents = new Map(found.map(document => [document?.id, document]));
+  const today = branchDateAt(branch, now);
+
+  const student = (studentId: string) =>
+    documents.get(studentId) as Student | undefined;
+  const stored = ({ studentId, date }: StudentDay) =>
+    documents.get(dailyStatId(studentId, date)) as DailyStat | undefined;
+
+  /** Rebuilds a day with what is added to it, and gives each tap's outcome. */
+  function rebuild(
+    day: StudentDay,
+    added: { taps?: Tap[]; corrections?: Correction[] } = {},
+  ) {
+    const { studentId, date } = day;
+    const before = stored(day);
+    const owner = student(studentId)!;
+    const sources = {
+      frame: frameOf(branch, date),
+      taps: sortBy(
+        uniqBy([...(before?.taps ?? []), ...(added.taps ?? [])], tapKey),
+        ['at', 'direction'],
+      ),
+      corrections: [
+        ...(before?.corrections ?? []),
+        ...(added.corrections ?? []),
+      ],
+    };
+    // A request that began just before closing must not reopen a day that the job has since closed.
+    const wasClosed =
+      before?.attendance === 'absent' ||
+      before?.sessions.at(-1)?.status === 'autoClosed';
+    const built = buildDay(
+      sources,
+      wasClosed ? Math.max(now, sources.frame.closesAt) : now,
+    );
+    const stat: DailyStat = {
+      id: dailyStatId(studentId, date),
+      studentId,
+      studentName: owner.name,
+      branchId: branch.id,
+      date,
+      ...sources,
+      ...built.day,
+    };
+    if (!isEqual(stat, before)) {
+      tx.set(doc('dailyStats', stat.id), stat);
+      writeSessions(tx, stat, before);
+      if (owner.branchId === branch.id) {
+        writeLiveStatus(tx, owner, stat, today);
+      }
+    }
+    return built.outcomes;
+  }
+
+  return { student, stored, rebuild };
+}
+
+export type DayBook = Awaited<ReturnType<typeof openDayBook>>;

@@ -1,0 +1,18 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import type { Contact } from '../../../domain/auth/model';
+import { refuseUnless } from '../../../domain/common/refusal';
+
+/** E.164, or null for what cannot be a number. One without a country code is Korean. */
+export function toE164(typed: string) {
+  const number = parsePhoneNumberFromString(typed, {
+    defaultCountry: 'KR',
+    extract: false,
+  });
+  return number?.isPossible() ? (number.number as string) : null;
+}
+
+export function contactFrom(typed: Contact): Contact {
+  const phone = typed.phone && toE164(typed.phone);
+  refuseUnless(phone || !typed.phone, 'badPhone', { field: 'phone' });
+  return { email: typed.email, phone };
+}

@@ -1,0 +1,57 @@
+import type { Badge } from '../../../domain/branch/model';
+import { refuseUnless } from '../../../domain/common/refusal';
+import { idFrom, randomCode } from '../common/ids';
+import { doc, read, type Transaction } from '../common/store';
+
+export const badgeId = (branchId: string, badge: string) =>
+  idFrom(branchId, badge);
+
+export const unusedBadge = (branchId: string, badge: string): Badge => ({
+  id: badgeId(branchId, badge),
+  branchId,
+  badge,
+  holders: [],
+});
+
+export const readBadge = async (
+  tx: Transaction,
+  branchId: string,
+  badge: string,
+) =>
+  (await read(doc('badges', badgeId(branchId, badge)), tx)) ??
+  unusedBadge(branchId, badge);
+
+/** The wanted badge, or with none a six-digit one that nobody has ever held. */
+export async function chooseBadge(
+  tx: Transaction,
+  branchId: string,
+  wanted: string | null,
+): Promise<Badge> {
+  const badge = await readBadge(
+    tx,
+    branchId,
+    wanted ?? randomCode('123456789', 6),
+  );
+  return wanted || badge.holders.length === 0
+    ? badge
+    : chooseBadge(tx, branchId, null);
+}
+
+/** The student holds it from `since`, but never during an earlier holder's time. */
+export function giveBadge(
+  tx: Transaction,
+  badge: Badge,
+  studentId: string,
+  since: number,
+) {
+  const previous = badge.holders.at(-1);
+  refuseUnless(previous?.endsAt !== null, 'badgeTaken', {
+    field: 'badge',
+    badge: badge.badge,
+  });
+  const startsAt = Math.max(since, previous?.endsAt ?? since);
+  tx.set(doc('badges', badge.id), {
+    ...badge,
+    holders: [...badge.holders, { studentId, startsAt, endsAt: null }],
+  });
+}

@@ -1,0 +1,73 @@
+import { mapValues } from 'es-toolkit';
+import { initializeApp } from 'firebase-admin/app';
+import {
+  HttpsError,
+  onCall,
+  onRequest,
+  type Request,
+} from 'firebase-functions/https';
+import { setGlobalOptions } from 'firebase-functions/options';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { calls, FUNCTIONS_REGION, type CallName } from '../../domain/calls';
+import { Refusal, REFUSALS } from '../../domain/common/refusal';
+import { answerCall } from './answer-call';
+import { answerTerminal } from './attendance/terminal-endpoint';
+import type { Context, Providers } from './common/context';
+import { logFailure } from './common/failures';
+import type { Endpoint } from './common/http';
+import { jobs } from './jobs';
+
+// Google's front end appends the address that it saw; earlier entries are the caller's own words.
+const addressOf = (request: Request) =>
+  request.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? request.ip ?? '';
+
+/** The whole backend as Cloud Functions, around the providers that an entry hands in. */
+export function defineFunctions(providers: Providers) {
+  initializeApp();
+  setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB' });
+  const context = (): Context => ({ now: Date.now(), providers });
+
+  const callable = (name: CallName) =>
+    onCall(async ({ data, auth, rawRequest }) => {
+      try {
+        return await answerCall(
+          name,
+          data,
+          auth && { uid: auth.uid, auth_time: auth.token.auth_time },
+          { ...context(), address: addressOf(rawRequest) },
+        );
+      } catch (error) {
+        if (error instanceof Refusal) {
+          const { reason, facts, message } = error;
+          throw new HttpsError(REFUSALS[reason], message, { reason, facts });
+        }
+        logFailure(name, error);
+        throw new HttpsError('internal', 'The request could not be finished.');
+      }
+    });
+
+  const endpoint = (name: string, answer: Endpoint) =>
+    onRequest(async (request, response) => {
+      if (request.method !== 'POST') {
+        response.status(405).set('Allow', 'POST').json({ error: 'Use POST.' });
+        return;
+      }
+      try {
+        const { status, body } = await answer(request, context());
+        response.status(status).json(body);
+      } catch (error) {
+        logFailure(name, error);
+        response
+          .status(503)
+          .json({ error: 'Not finished. Send the same request again.' });
+      }
+    });
+
+  return {
+    ...mapValues(calls, (_, name) => callable(name)),
+    ...mapValues(jobs, ({ schedule, run }) =>
+      onSchedule({ schedule, timeoutSeconds: 300 }, () => run(context())),
+    ),
+    terminalEvents: endpoint('terminalEvents', answerTerminal),
+  };
+}

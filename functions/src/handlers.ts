@@ -1,0 +1,17 @@
+import type { CallName } from '../../domain/calls';
+import { addChild, redeemInvitation } from './auth/redeem';
+import { signInWithId } from './auth/sign-in';
+import { enrollStudent } from './branch/enroll';
+import { inviteParent, inviteTeacher } from './branch/invite';
+import { addTerminal } from './branch/terminals';
+import type { Handler } from './common/context';
+
+export const handlers: { [N in CallName]: Handler<N> } = {
+  redeemInvitation,
+  signInWithId,
+  addChild,
+  enrollStudent,
+  inviteParent,
+  inviteTeacher,
+  addTerminal,
+};
