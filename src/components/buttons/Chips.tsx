@@ -1,0 +1,86 @@
+import { StyleSheet } from 'react-native';
+import { radius, space, TOUCH_SIZE, useColors } from '../../themes';
+import { Row } from '../layout/Stack';
+import { Text } from '../texts/Text';
+import { Touchable } from './Touchable';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+}
+
+interface ChipProps {
+  label: string;
+  checked: boolean;
+  role: 'radio' | 'checkbox';
+  onPress(): void;
+}
+
+export function Chip({ label, checked, ...touch }: ChipProps) {
+  const { accentFill, card } = useColors();
+  return (
+    <Touchable
+      {...touch}
+      aria-checked={checked}
+      style={[styles.chip, { backgroundColor: checked ? accentFill : card }]}
+    >
+      <Text
+        weight="medium"
+        tone={checked ? 'onAccent' : 'text'}
+        numberOfLines={1}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface ChipsProps<T> {
+  label: string;
+  options: Option<T>[];
+  value: T;
+  onChange(value: T): void;
+  /** One pill, like a switch, in place of separate ones. */
+  joined?: boolean;
+}
+
+/** One choice among a few. */
+export function Chips<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  joined,
+}: ChipsProps<T>) {
+  const { card } = useColors();
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      wrap={!joined}
+      style={joined && [styles.joined, { backgroundColor: card }]}
+    >
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  joined: { gap: 0, borderRadius: radius.pill },
+});

@@ -1,0 +1,20 @@
+import { PillButton, type PillButtonProps } from '../buttons/PillButton';
+import { Stack } from '../layout/Stack';
+import { Notice } from '../states/Notice';
+
+interface SubmitButtonProps extends Pick<
+  PillButtonProps,
+  'label' | 'kind' | 'disabled'
+> {
+  form: { submit(): void; busy: boolean; failure?: string };
+}
+
+/** A form's button, under whatever went wrong that is no single field's fault. */
+export function SubmitButton({ form, ...button }: SubmitButtonProps) {
+  return (
+    <Stack gap="sm">
+      {form.failure ? <Notice tone="danger" text={form.failure} /> : null}
+      <PillButton {...button} busy={form.busy} onPress={form.submit} />
+    </Stack>
+  );
+}

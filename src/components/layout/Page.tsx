@@ -1,0 +1,37 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../themes';
+import { PageFrame, useBottomSpace, type PageFrameProps } from './PageFrame';
+
+interface PageProps extends PageFrameProps {
+  centered?: boolean;
+}
+
+/** A screen whose content scrolls. */
+export function Page({ centered, children, ...frame }: PageProps) {
+  const bottomSpace = useBottomSpace();
+  return (
+    <PageFrame {...frame}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          centered && styles.centered,
+          { paddingBottom: frame.footer ? space.md : bottomSpace },
+        ]}
+      >
+        {children}
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    gap: space.md,
+  },
+  centered: { justifyContent: 'center', paddingHorizontal: space.xl },
+});

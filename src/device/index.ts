@@ -1,0 +1,2 @@
+export type * from './capabilities';
+export * from './DeviceContext';

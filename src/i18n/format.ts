@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+import moment from 'moment-timezone';
+import 'moment/locale/ko';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  calendarDateAt,
+  clockTimeAt,
+  type IsoDate,
+} from '../../domain/common/calendar';
+import type { Language } from '../../domain/common/fields';
+import { Refusal } from '../../domain/common/refusal';
+import type en from './locales/en.json';
+
+type DateStyle = keyof typeof en.dates;
+
+function wordsFor(t: TFunction, language: Language) {
+  const date = (day: IsoDate, style: DateStyle = 'day') =>
+    moment
+      .utc(day)
+      .locale(language)
+      .format(t(`dates.${style}`));
+
+  return {
+    t,
+    language,
+    date,
+
+    dateAndTime: (at: number, timezone: string) =>
+      t('common.dateAndTime', {
+        date: date(calendarDateAt(at, timezone)),
+        time: clockTimeAt(at, timezone),
+      }),
+
+    duration: (minutes: number) =>
+      minutes < 60
+        ? t('common.minutes', { minutes })
+        : t('common.hoursAndMinutes', {
+            hours: Math.floor(minutes / 60),
+            minutes: String(minutes % 60).padStart(2, '0'),
+          }),
+
+    failure(error: unknown): string {
+      if (!(error instanceof Refusal)) {
+        return t('errors.unknown');
+      }
+      const { facts, reason } = error;
+      return t(`errors.${reason}`, {
+        replace: { ...facts, date: facts.date && date(String(facts.date)) },
+      });
+    },
+  };
+}
+
+export type Words = ReturnType<typeof wordsFor>;
+
+/** `t`, and how dates, durations and failures read in the current language. */
+export function useWords() {
+  const { t, i18n } = useTranslation();
+  const language = i18n.language as Language;
+  return useMemo(() => wordsFor(t, language), [t, language]);
+}

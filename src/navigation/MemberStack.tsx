@@ -1,0 +1,57 @@
+import { Loaded, LinkButton, Page } from '../components';
+import { ScopeContext, useLiveScope, useMember, useSignOut } from '../hooks';
+import { useWords } from '../i18n';
+import * as screens from '../screens';
+import { MemberTabs } from './MemberTabs';
+import { Screen, ScreenStack } from './stack';
+
+const accountScreens = (
+  <>
+    <Screen name="AddChild" component={screens.AddChildScreen} />
+    <Screen name="Appearance" component={screens.AppearanceScreen} />
+  </>
+);
+
+const teacherScreens = (
+  <>
+    <Screen name="EnrollStudent" component={screens.EnrollStudentScreen} />
+    <Screen name="Invite" component={screens.InviteScreen} />
+    <Screen name="IssuedCode" component={screens.IssuedCodeScreen} />
+  </>
+);
+
+/** For a parent whose last child was unlinked, and who so has no branch. */
+export function ChildlessStack() {
+  return (
+    <ScreenStack>
+      <Screen name="NoChild" component={screens.NoChildScreen} />
+      {accountScreens}
+    </ScreenStack>
+  );
+}
+
+export function MemberStack() {
+  const { t } = useWords();
+  const { role } = useMember();
+  const scope = useLiveScope();
+  const signOut = useSignOut();
+  if (!scope.data) {
+    return (
+      <Page centered>
+        <Loaded source={scope}>{() => null}</Loaded>
+        {(scope.offline || Boolean(scope.error)) && (
+          <LinkButton label={t('settings.signOut')} onPress={signOut} />
+        )}
+      </Page>
+    );
+  }
+  return (
+    <ScopeContext value={scope.data}>
+      <ScreenStack>
+        <Screen name="Tabs" component={MemberTabs} />
+        {accountScreens}
+        {role === 'teacher' && teacherScreens}
+      </ScreenStack>
+    </ScopeContext>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './reducers/preferences';
+export * from './reducers/session';
+export * from './store';

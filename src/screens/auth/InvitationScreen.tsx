@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import {
+  Checkbox,
+  CodeField,
+  Page,
+  SubmitButton,
+  Text,
+  TextField,
+  TitleBar,
+} from '../../components';
+import { useCallForm, useSignIn } from '../../hooks';
+import { useWords } from '../../i18n';
+
+export function InvitationScreen() {
+  const { t } = useWords();
+  const { signIn } = useSignIn();
+  const [stay, setStay] = useState(true);
+  const form = useCallForm(
+    'redeemInvitation',
+    { code: '', login: '', password: '' },
+    token => signIn(token, stay),
+  );
+  return (
+    <Page
+      header={<TitleBar title={t('auth.joinTitle')} />}
+      footer={<SubmitButton form={form} label={t('auth.join')} />}
+    >
+      <Text tone="muted">{t('auth.joinIntro')}</Text>
+      <CodeField {...form.field('code')} label={t('auth.code')} />
+      <TextField
+        {...form.field('login')}
+        kind="login"
+        icon="user"
+        label={t('auth.login')}
+        hint={t('auth.loginHint')}
+      />
+      <TextField
+        {...form.field('password')}
+        kind="newPassword"
+        icon="lock"
+        label={t('auth.password')}
+        hint={t('auth.passwordHint')}
+        onSubmit={form.submit}
+      />
+      <Checkbox label={t('auth.stay')} value={stay} onChange={setStay} />
+    </Page>
+  );
+}

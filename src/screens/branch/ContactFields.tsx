@@ -1,0 +1,28 @@
+import { TextField, type FieldProps } from '../../components';
+import { useWords } from '../../i18n';
+
+interface ContactFieldsProps {
+  field(name: 'email' | 'phone'): Omit<FieldProps<string>, 'label'>;
+  hint: string;
+}
+
+export function ContactFields({ field, hint }: ContactFieldsProps) {
+  const { t } = useWords();
+  return (
+    <>
+      <TextField
+        {...field('email')}
+        kind="email"
+        icon="mail"
+        label={t('members.emailOptional')}
+      />
+      <TextField
+        {...field('phone')}
+        kind="phone"
+        icon="phone"
+        label={t('members.phoneOptional')}
+        hint={hint}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Avatar, MenuRow, Page, Stack, Text } from '../../components';
+import { useMember, useScope, useSignOut } from '../../hooks';
+import { useWords } from '../../i18n';
+import { space } from '../../themes';
+import { dotted, givenName } from '../../utils';
+
+export function MoreScreen() {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const { name, role, manager } = useMember();
+  const { branch, students } = useScope();
+  const signOut = useSignOut();
+  return (
+    <Page>
+      <Stack gap="md" style={styles.profile}>
+        <Avatar large name={name} />
+        <Stack>
+          <Text role="heading" size="title" weight="bold" centered>
+            {name}
+          </Text>
+          <Text size="small" tone="muted" centered>
+            {role === 'parent'
+              ? t('settings.parentOf', {
+                  names: students
+                    .map(student => givenName(student.name))
+                    .join(', '),
+                })
+              : dotted(t(`roles.${manager ? 'manager' : role}`), branch.name)}
+          </Text>
+        </Stack>
+      </Stack>
+      <Stack>
+        {manager && (
+          <MenuRow
+            icon="user-plus"
+            label={t('members.inviteTeacher')}
+            onPress={() => navigate('Invite', {})}
+          />
+        )}
+        {role === 'parent' && (
+          <MenuRow
+            icon="users"
+            label={t('auth.addChild')}
+            onPress={() => navigate('AddChild')}
+          />
+        )}
+        <MenuRow
+          icon="languages"
+          label={t('settings.appearance')}
+          onPress={() => navigate('Appearance')}
+        />
+        <MenuRow
+          icon="log-out"
+          label={t('settings.signOut')}
+          danger
+          onPress={signOut}
+        />
+      </Stack>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { paddingTop: space.xxl, paddingBottom: space.sm },
+});

@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { IssuedCode } from '../../domain/auth/model';
+import type { Person } from '../../domain/branch/model';
+
+export type TabRoutes = {
+  Home: undefined;
+  More: undefined;
+};
+
+export type Routes = {
+  SignIn: undefined;
+  Invitation: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  NoChild: undefined;
+  AddChild: undefined;
+  Appearance: undefined;
+
+  EnrollStudent: undefined;
+  /** A parent of the student, or with no student a teacher. */
+  Invite: { student?: Person };
+  IssuedCode: {
+    name: string;
+    issued: IssuedCode;
+    student?: Person & { badge: string };
+  };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
