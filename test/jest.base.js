@@ -1,0 +1,25 @@
+/** Settings for a suite that runs on plain Node. */
+module.exports = suite => ({
+  displayName: suite,
+  rootDir: '../..',
+  roots: [`<rootDir>/test/${suite}`],
+  transform: {
+    '\\.tsx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          '@babel/preset-typescript',
+          ['@babel/preset-react', { runtime: 'automatic' }],
+        ],
+        plugins: [
+          '@babel/plugin-transform-modules-commonjs',
+          '@babel/plugin-transform-dynamic-import',
+        ],
+      },
+    ],
+  },
+  testTimeout: 90_000,
+  maxWorkers: 2,
+  restoreMocks: true,
+});

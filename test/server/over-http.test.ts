@@ -1,0 +1,147 @@
+import {
+  createUserWithEmailAndPassword,
+  signInWithCustomToken,
+} from 'firebase/auth';
+import { spawnSync } from 'node:child_process';
+import { doc } from '../../functions/src/common/store';
+import { openBranch, PASSWORD, storedWhere, unique } from '../support/branch';
+import { closeClients, connectClient, postEvents } from '../support/client';
+import { verdictOf, withSharedDatabase } from '../support/database';
+import { noonZone } from '../support/times';
+
+withSharedDatabase();
+afterAll(closeClients);
+
+let branch, student, event;
+beforeAll(async () => {
+  branch = await openBranch({ timezone: noonZone() });
+  student = await branch.enroll();
+  [event] = branch.events(student, 'in 08:50');
+});
+
+describe('terminalEvents', () => {
+  test('a wrong key gets 401, also one that names another branch', async () => {
+    const other = await openBranch();
+    const keys = [
+      '',
+      'wrong',
+      branch.key.replace(/.{8}$/, '00000000'),
+      branch.key.replace(branch.id, other.id),
+    ];
+    for (const key of keys) {
+      expect((await postEvents(key, { events: [event] })).status).toBe(401);
+    }
+  });
+
+  test.each([
+    [400, 'events', () => ({})],
+    [
+      400,
+      'events[0].direction',
+      () => ({ events: [{ ...event, direction: 'up' }] }),
+    ],
+    [400, 'events[0].badge', () => ({ events: [{ ...event, badge: 12 }] })],
+    [
+      400,
+      'events[0].at',
+      () => ({ events: [{ ...event, at: '2027-03-08T08:50:00' }] }),
+    ],
+    [413, 'events', () => ({ events: Array(501).fill(event) })],
+  ])('answers %i and names %s', async (status, field, body) => {
+    const response = await postEvents(branch.key, body());
+    expect([response.status, (await response.json()).field]).toEqual([
+      status,
+      field,
+    ]);
+  });
+
+  test('a malformed event does not cost the others in its batch', async () => {
+    const response = await postEvents(branch.key, {
+      events: [{ ...event, at: 'noon' }, event, null],
+    });
+    expect((await response.json()).results).toMatchObject([
+      { outcome: 'invalid', field: 'events[0].at' },
+      { outcome: 'accepted' },
+      { outcome: 'invalid', field: 'events[2]' },
+    ]);
+    expect(
+      await storedWhere('attendanceSessions', 'studentId', student.id),
+    ).toHaveLength(1);
+  });
+});
+
+describe('branch:create', () => {
+  const run = timezone =>
+    spawnSync(
+      'npm',
+      [
+        'run',
+        'branch:create',
+        '--',
+        '--name',
+        'Lakeside',
+        '--timezone',
+        timezone,
+        '--open',
+        '08:00',
+        '--late-after',
+        '09:00',
+        '--manager',
+        'Eunji Han',
+      ],
+      { encoding: 'utf8', env: process.env },
+    );
+
+  test('ends with a code that makes a manager', async () => {
+    const code = run('Asia/Seoul').stdout.trim().split('\n').at(-1);
+    const client = await connectClient();
+    const { token } = await client.call('redeemInvitation', {
+      code,
+      login: unique(),
+      password: PASSWORD,
+    });
+    const { user } = await signInWithCustomToken(client.auth, token);
+    const { branchId, manager } = await client.read('users', user.uid);
+    expect(manager).toBe(true);
+    expect(await client.read('branches', branchId)).toMatchObject({
+      name: 'Lakeside',
+      closeTime: '23:59',
+      currency: 'KRW',
+    });
+  });
+
+  test('names a bad flag', () => {
+    expect(run('Mars/Olympus')).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('--timezone: Invalid'),
+    });
+  });
+});
+
+test('an Auth account made without a code reads nothing and calls nothing', async () => {
+  const client = await connectClient();
+  await createUserWithEmailAndPassword(
+    client.auth,
+    `${unique()}@example.com`,
+    PASSWORD,
+  );
+  expect(await verdictOf(client.read('branches', branch.id))).toBe(
+    'permission-denied',
+  );
+  expect(await verdictOf(client.call('enrollStudent', { name: 'X' }))).toBe(
+    'signedOut',
+  );
+});
+
+test("a removed teacher's fresh token is refused at the next read and the next call", async () => {
+  const teacher = await branch.teacher();
+  const client = await connectClient(teacher);
+  expect(await verdictOf(client.read('students', student.id))).toBe('allowed');
+  await doc('users', teacher.id).update({ active: false });
+  expect(await verdictOf(client.read('students', student.id))).toBe(
+    'permission-denied',
+  );
+  expect(await verdictOf(client.call('enrollStudent', { name: 'X' }))).toBe(
+    'signedOut',
+  );
+});
