@@ -28,25 +28,27 @@ export const doorEvent = z.object({
 
 export type DoorEvent = z.output<typeof doorEvent>;
 
-/** Whose event it is, by who held the badge at its own time, and whether it counts. */
-export function judgeEvent(
-  at: number,
-  receivedAt: number,
+/** The student who carried a badge at a time. */
+export const holderAt = (at: number, holders: BadgeHolder[]) =>
+  holders.find(
+    ({ startsAt, endsAt }) => startsAt <= at && at < (endsAt ?? Infinity),
+  )?.studentId;
+
+/** Why an event does not count, or null if it does. */
+export function holdReason(
+  { at, receivedAt }: { at: number; receivedAt: number },
   holders: BadgeHolder[],
-): { studentId: string | null; held: HoldReason | null } {
-  const studentId =
-    holders.find(
-      ({ startsAt, endsAt }) => startsAt <= at && at < (endsAt ?? Infinity),
-    )?.studentId ?? null;
+): HoldReason | null {
   if (at > receivedAt + MAX_AHEAD) {
-    return { studentId, held: 'ahead' };
+    return 'ahead';
   }
   if (at < receivedAt - MAX_AGE) {
-    return { studentId, held: 'tooOld' };
+    return 'tooOld';
   }
-  if (studentId) {
-    return { studentId, held: null };
+  if (holderAt(at, holders)) {
+    return null;
   }
-  const early = holders.some(({ startsAt }) => at < startsAt);
-  return { studentId, held: early ? 'beforeEnrollment' : 'unknownBadge' };
+  return holders.some(({ startsAt }) => at < startsAt)
+    ? 'beforeEnrollment'
+    : 'unknownBadge';
 }

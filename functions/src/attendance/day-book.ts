@@ -10,7 +10,8 @@ import { tapKey } from '../../../domain/attendance/replay';
 import { branchDateAt, frameOf } from '../../../domain/branch/hours';
 import type { Branch, Student } from '../../../domain/branch/model';
 import type { IsoDate } from '../../../domain/common/calendar';
-import { doc, patch, readAll, type Transaction } from '../common/store';
+import { createShelf } from '../common/shelf';
+import { doc, patch, type Transaction } from '../common/store';
 
 export interface StudentDay {
   studentId: string;
@@ -68,6 +69,14 @@ function writeLiveStatus(
   }
 }
 
+const statDoc = ({ studentId, date }: StudentDay) =>
+  doc('dailyStats', dailyStatId(studentId, date));
+
+export const dayDocs = (day: StudentDay) => [
+  doc('students', day.studentId),
+  statDoc(day),
+];
+
 /**
  * Reads some student-days inside a transaction, for rebuilding. This is the
  * one place that writes a day's stat, its sessions and the live status.
@@ -77,22 +86,13 @@ export async function openDayBook(
   branch: Branch,
   days: StudentDay[],
   now: number,
+  shelf = createShelf(tx),
 ) {
-  const refs = days.flatMap(({ studentId, date }) => [
-    doc('students', studentId),
-    doc('dailyStats', dailyStatId(studentId, date)),
-  ]);
-  const found = await readAll(
-    uniqBy(refs, ref => ref.id),
-    tx,
-  );
-  const documents = new Map(found.map(document => [document?.id, document]));
+  await shelf.fetch(days.flatMap(dayDocs));
   const today = branchDateAt(branch, now);
 
-  const student = (studentId: string) =>
-    documents.get(studentId) as Student | undefined;
-  const stored = ({ studentId, date }: StudentDay) =>
-    documents.get(dailyStatId(studentId, date)) as DailyStat | undefined;
+  const student = (studentId: string) => shelf.get(doc('students', studentId));
+  const stored = (day: StudentDay) => shelf.get(statDoc(day));
 
   /** Rebuilds a day with what is added to it, and gives each tap's outcome. */
   function rebuild(
@@ -140,7 +140,5 @@ export async function openDayBook(
     return built.outcomes;
   }
 
-  return { student, stored, rebuild };
+  return { stored, rebuild };
 }
-
-export type DayBook = Awaited<ReturnType<typeof openDayBook>>;

@@ -1,6 +1,7 @@
 import { chunk, groupBy, isEqual, uniqBy } from 'es-toolkit';
 import {
-  judgeEvent,
+  holderAt,
+  holdReason,
   MAX_TAPS_A_DAY,
   type DoorEvent,
 } from '../../../domain/attendance/door-event';
@@ -11,18 +12,18 @@ import {
 } from '../../../domain/attendance/model';
 import { tapKey, type TapOutcome } from '../../../domain/attendance/replay';
 import { branchDateAt } from '../../../domain/branch/hours';
-import type { Branch } from '../../../domain/branch/model';
-import { badgeId } from '../branch/badges';
+import type { BadgeHolder, Branch } from '../../../domain/branch/model';
+import { badgeDoc } from '../branch/badges';
 import { idFrom } from '../common/ids';
+import { createShelf } from '../common/shelf';
 import {
   collection,
   doc,
   list,
-  readById,
   transact,
   type Transaction,
 } from '../common/store';
-import { openDayBook } from './day-book';
+import { dayDocs, openDayBook, type StudentDay } from './day-book';
 
 /** Few enough that a batch does not hold the whole branch's locks at once. */
 const BADGES_A_TRANSACTION = 100;
@@ -32,74 +33,74 @@ export type EventOutcome =
 
 type Upload = DoorEvent & { terminalId: string };
 
+interface Traced {
+  id: string;
+  upload: Upload;
+  holders: BadgeHolder[];
+  /** Null when nobody held the badge at the event's time. */
+  day: StudentDay | null;
+}
+
 async function recordTogether(
   tx: Transaction,
   branch: Branch,
-  uploads: (Upload & { id: string })[],
+  traced: Traced[],
   now: number,
 ) {
-  const [badges, stored] = await Promise.all([
-    readById(
-      'badges',
-      uploads.map(({ badge }) => badgeId(branch.id, badge)),
-      tx,
-    ),
-    readById(
-      'terminalEvents',
-      uploads.map(({ id }) => id),
-      tx,
-    ),
+  const days = traced.flatMap(({ day }) => day ?? []);
+  const shelf = createShelf(tx);
+  await shelf.fetch([
+    ...traced.map(({ id }) => doc('terminalEvents', id)),
+    ...days.flatMap(dayDocs),
   ]);
+  const book = await openDayBook(tx, branch, days, now, shelf);
 
-  // An event sent again is judged by when it first came, so its verdict stands.
-  const events = uploads.map((upload): TerminalEvent => {
-    const first = stored.get(upload.id) ?? {
+  const entries = traced.map(({ id, upload, holders, day }) => {
+    const stored = shelf.get(doc('terminalEvents', id));
+    // An event sent again is judged by when it first came, so its verdict stands.
+    const first = stored ?? {
       ...upload,
+      id,
       branchId: branch.id,
       receivedAt: now,
       needsLook: true,
     };
-    const holders = badges.get(badgeId(branch.id, upload.badge))?.holders ?? [];
-    return { ...first, ...judgeEvent(first.at, first.receivedAt, holders) };
+    const event: TerminalEvent = {
+      ...first,
+      studentId: day?.studentId ?? null,
+      held: holdReason(first, holders),
+    };
+    return { stored, event, day };
   });
 
-  const counted = events.flatMap(event =>
-    event.studentId && !event.held
-      ? [
-          {
-            event,
-            studentId: event.studentId,
-            date: branchDateAt(branch, event.at),
-          },
-        ]
-      : [],
-  );
-  const book = await openDayBook(tx, branch, counted, now);
   const outcomes = new Map<string, EventOutcome>();
-
-  for (const entries of Object.values(
-    groupBy(counted, ({ studentId, date }) => dailyStatId(studentId, date)),
+  const counted = entries.flatMap(({ day, ...entry }) =>
+    day && !entry.event.held ? { ...entry, day } : [],
+  );
+  for (const sameDay of Object.values(
+    groupBy(counted, ({ day }) => dailyStatId(day.studentId, day.date)),
   )) {
-    const day = entries[0]!;
-    const dayEvents = entries.map(({ event }) => event);
-    const fresh = dayEvents.filter(({ id }) => stored.get(id)?.held !== null);
+    const { day } = sameDay[0]!;
+    const fresh = sameDay
+      .filter(({ stored }) => stored?.held !== null)
+      .map(({ event }) => event);
     const room = MAX_TAPS_A_DAY - (book.stored(day)?.taps.length ?? 0);
     fresh.splice(room).forEach(event => (event.held = 'tooMany'));
     const taps = book.rebuild(day, {
       taps: fresh.map(({ direction, at }) => ({ direction, at })),
     });
-    dayEvents.forEach(event =>
+    sameDay.forEach(({ event }) =>
       outcomes.set(event.id, { outcome: taps.get(tapKey(event))! }),
     );
   }
 
-  for (const event of events) {
+  for (const { event, stored } of entries) {
     if (event.held) {
       outcomes.set(event.id, { outcome: 'held', reason: event.held });
     } else {
       event.needsLook = false;
     }
-    if (!isEqual(event, stored.get(event.id))) {
+    if (!isEqual(event, stored)) {
       tx.set(doc('terminalEvents', event.id), event);
     }
   }
@@ -111,14 +112,27 @@ export async function recordEvents(
   branch: Branch,
   uploads: Upload[],
   now: number,
+  shelf = createShelf(),
 ) {
-  const events = uploads.map(upload => ({
-    ...upload,
-    id: idFrom(branch.id, upload.badge, upload.direction, upload.at),
-  }));
+  await shelf.fetch(uploads.map(({ badge }) => badgeDoc(branch.id, badge)));
+  const traced = uploads.map((upload): Traced => {
+    const { badge, direction, at } = upload;
+    const holders = shelf.get(badgeDoc(branch.id, badge))?.holders ?? [];
+    const studentId = holderAt(at, holders);
+    const day = studentId
+      ? { studentId, date: branchDateAt(branch, at) }
+      : null;
+    return {
+      id: idFrom(branch.id, badge, direction, at),
+      upload,
+      holders,
+      day,
+    };
+  });
+
   const byBadge = groupBy(
-    uniqBy(events, ({ id }) => id),
-    ({ badge }) => `badge ${badge}`,
+    uniqBy(traced, ({ id }) => id),
+    ({ upload }) => `badge ${upload.badge}`,
   );
   const results = await Promise.all(
     chunk(Object.values(byBadge), BADGES_A_TRANSACTION).map(groups =>
@@ -126,7 +140,7 @@ export async function recordEvents(
     ),
   );
   const outcomes = new Map(results.flat());
-  return events.map(({ id }) => outcomes.get(id)!);
+  return traced.map(({ id }) => outcomes.get(id)!);
 }
 
 /** Judges these badges' held events again, now that the badges have holders. */

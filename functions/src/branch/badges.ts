@@ -3,11 +3,11 @@ import { refuseUnless } from '../../../domain/common/refusal';
 import { idFrom, randomCode } from '../common/ids';
 import { doc, read, type Transaction } from '../common/store';
 
-export const badgeId = (branchId: string, badge: string) =>
-  idFrom(branchId, badge);
+export const badgeDoc = (branchId: string, badge: string) =>
+  doc('badges', idFrom(branchId, badge));
 
 export const unusedBadge = (branchId: string, badge: string): Badge => ({
-  id: badgeId(branchId, badge),
+  id: badgeDoc(branchId, badge).id,
   branchId,
   badge,
   holders: [],
@@ -18,8 +18,7 @@ export const readBadge = async (
   branchId: string,
   badge: string,
 ) =>
-  (await read(doc('badges', badgeId(branchId, badge)), tx)) ??
-  unusedBadge(branchId, badge);
+  (await read(badgeDoc(branchId, badge), tx)) ?? unusedBadge(branchId, badge);
 
 /** The wanted badge, or with none a six-digit one that nobody has ever held. */
 export async function chooseBadge(
