@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { attendanceCalls } from './attendance/calls';
 import { authCalls } from './auth/calls';
 import { branchCalls } from './branch/calls';
 
@@ -6,6 +7,7 @@ import { branchCalls } from './branch/calls';
 export const calls = {
   ...authCalls,
   ...branchCalls,
+  ...attendanceCalls,
 };
 
 export type Calls = typeof calls;

@@ -24,7 +24,7 @@ export async function seedAttendance(sample: SampleBranch, now: number) {
               ({ at }) => at < now - 2 * MINUTE,
             );
       const forgetsExit =
-        date >= addDays(today, -3) && date < today && random() < 0.04;
+        index % 8 === 3 && date === addDays(today, -1 - (index % 3));
       // The first student is left outside, so that a first "tap in" changes Home.
       const waitsOutside =
         index === 0 && date === today && taps.length % 2 === 1;

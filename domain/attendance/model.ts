@@ -62,7 +62,8 @@ export interface Correction {
   at: number;
 }
 
-export type Attendance = 'onTime' | 'late' | 'absent';
+export const ATTENDANCES = ['onTime', 'late', 'absent'] as const;
+export type Attendance = (typeof ATTENDANCES)[number];
 
 export interface Totals {
   studyMinutes: number;

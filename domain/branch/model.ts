@@ -46,6 +46,9 @@ export interface Student {
   live: LiveStatus | null;
 }
 
+export const isEnrolledOn = (student: Student, date: IsoDate) =>
+  student.active && student.enrolledOn <= date;
+
 export interface Seat {
   id: string;
   branchId: string;

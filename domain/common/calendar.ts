@@ -29,6 +29,8 @@ export const weekdayOf = (date: IsoDate) => new Date(date).getUTCDay() || 7;
 
 export const monthOf = (date: IsoDate): IsoMonth => date.slice(0, 7);
 
+export const dayOfMonth = (date: IsoDate) => Number(date.slice(8));
+
 export function weekRange(date: IsoDate): DateRange {
   const from = addDays(date, 1 - weekdayOf(date));
   return { from, to: addDays(from, 6) };
@@ -47,14 +49,22 @@ export function datesIn({ from, to }: DateRange): IsoDate[] {
 export const isWithin = (date: IsoDate, { from, to }: DateRange) =>
   from <= date && date <= to;
 
+// These run for every tap and every row, so they ask the zone for its offset and build no moment.
+const zone = (timezone: string) => moment.tz.zone(timezone)!;
+
+const wallClockAt = (at: number, timezone: string) =>
+  new Date(at - zone(timezone).utcOffset(at) * MINUTE).toISOString();
+
 export const clockTimeAt = (at: number, timezone: string): ClockTime =>
-  moment.tz(at, timezone).format('HH:mm');
+  wallClockAt(at, timezone).slice(11, 16);
 
 export const calendarDateAt = (at: number, timezone: string): IsoDate =>
-  moment.tz(at, timezone).format(DATE_FORMAT);
+  wallClockAt(at, timezone).slice(0, 10);
 
-export const instantAt = (date: IsoDate, time: ClockTime, timezone: string) =>
-  moment.tz(`${date}T${time}`, timezone).valueOf();
+export function instantAt(date: IsoDate, time: ClockTime, timezone: string) {
+  const wallClock = Date.parse(`${date}T${time}Z`);
+  return wallClock + zone(timezone).parse(wallClock) * MINUTE;
+}
 
 /** Whole minutes, rounded down and never negative. */
 export const minutesBetween = (from: number, to: number) =>

@@ -51,6 +51,12 @@ export const documentId = z.string().regex(/^[A-Za-z0-9][\w:-]{0,127}$/);
 
 export const personName = line(60);
 
+/** Why a teacher did something, as the family will read it. */
+export const reasonText = line(200);
+
+/** Epoch milliseconds. */
+export const instant = z.int().min(0).max(Date.UTC(2100, 0));
+
 export const isoDate = z
   .string()
   .refine(

@@ -21,6 +21,14 @@ export const REFUSALS = {
   nameTaken: 'already-exists',
   badPhone: 'invalid-argument',
   noSuchTeacher: 'not-found',
+  timeNeeded: 'invalid-argument',
+  timeOrder: 'invalid-argument',
+  futureTime: 'invalid-argument',
+  afterClosing: 'invalid-argument',
+  overlap: 'failed-precondition',
+  dayChanged: 'failed-precondition',
+  notEnrolledThen: 'failed-precondition',
+  overLimit: 'failed-precondition',
 } as const;
 
 export type Reason = keyof typeof REFUSALS;

@@ -1,4 +1,5 @@
 import type { CallName } from '../../domain/calls';
+import { correctDay, dismissHeldEvents } from './attendance/corrections';
 import { addChild, redeemInvitation } from './auth/redeem';
 import { signInWithId } from './auth/sign-in';
 import { enrollStudent } from './branch/enroll';
@@ -14,4 +15,6 @@ export const handlers: { [N in CallName]: Handler<N> } = {
   inviteParent,
   inviteTeacher,
   addTerminal,
+  correctDay,
+  dismissHeldEvents,
 };

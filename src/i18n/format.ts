@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   calendarDateAt,
   clockTimeAt,
+  type DateRange,
   type IsoDate,
 } from '../../domain/common/calendar';
 import type { Language } from '../../domain/common/fields';
@@ -32,6 +33,13 @@ function wordsFor(t: TFunction, language: Language) {
         time: clockTimeAt(at, timezone),
       }),
 
+    dateRange: ({ from, to }: DateRange) =>
+      from === to
+        ? date(from)
+        : `${date(from, 'short')} – ${date(to, 'short')}`,
+    /** "08:50–10:20", or "08:50–" while it lasts. */
+    timeSpan: (from: number, to: number | null, timezone: string) =>
+      `${clockTimeAt(from, timezone)}–${to ? clockTimeAt(to, timezone) : ''}`,
     duration: (minutes: number) =>
       minutes < 60
         ? t('common.minutes', { minutes })

@@ -15,6 +15,9 @@ const accountScreens = (
 const teacherScreens = (
   <>
     <Screen name="EnrollStudent" component={screens.EnrollStudentScreen} />
+    <Screen name="StudentHome" component={screens.StudentHomeScreen} />
+    <Screen name="StudentStats" component={screens.StudentStatsScreen} />
+    <Screen name="Review" component={screens.ReviewScreen} />
     <Screen name="Invite" component={screens.InviteScreen} />
     <Screen name="IssuedCode" component={screens.IssuedCodeScreen} />
   </>

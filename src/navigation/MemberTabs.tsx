@@ -1,5 +1,11 @@
 import { useMember } from '../hooks';
-import { HomeScreen, MoreScreen, RosterScreen } from '../screens';
+import {
+  BranchStatsScreen,
+  HomeScreen,
+  MoreScreen,
+  RosterScreen,
+  StatsScreen,
+} from '../screens';
 import { CurvedTabs } from './CurvedTabs';
 
 export function MemberTabs() {
@@ -12,6 +18,12 @@ export function MemberTabs() {
           position: 'LEFT',
           icon: 'house',
           component: teaches ? RosterScreen : HomeScreen,
+        },
+        {
+          name: 'Stats',
+          position: 'LEFT',
+          icon: 'chart-column',
+          component: teaches ? BranchStatsScreen : StatsScreen,
         },
         {
           name: 'More',

@@ -2,9 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IssuedCode } from '../../domain/auth/model';
 import type { Person } from '../../domain/branch/model';
+import type { IsoDate } from '../../domain/common/calendar';
 
 export type TabRoutes = {
   Home: undefined;
+  Stats: undefined;
   More: undefined;
 };
 
@@ -17,6 +19,9 @@ export type Routes = {
   AddChild: undefined;
   Appearance: undefined;
 
+  StudentHome: { studentId: string };
+  StudentStats: { studentId: string; date?: IsoDate };
+  Review: undefined;
   EnrollStudent: undefined;
   /** A parent of the student, or with no student a teacher. */
   Invite: { student?: Person };

@@ -13,11 +13,27 @@ export const PHONE = {
   locale: 'en-US',
 };
 
+export const isBackend = url =>
+  /^http/.test(url.protocol) && url.origin !== originOf('app');
+
+/** Runs in the page. Chromium's own offline switch would also stop the app from loading. */
+function reportNetwork(online) {
+  Object.defineProperty(navigator, 'onLine', {
+    value: online,
+    configurable: true,
+  });
+  navigator.connection.dispatchEvent(new Event('change'));
+}
+
 /** A page with the few gestures that a person uses. Each looks only at what is on top. */
 export function asPhone(page) {
   const onTop = locator =>
     locator.and(page.locator(':visible:not([aria-hidden=true] *)'));
   const exact = { exact: true };
+  const setOnline = async online => {
+    await page.addInitScript(reportNetwork, online);
+    await page.evaluate(reportNetwork, online);
+  };
   return Object.assign(page, {
     text: text => onTop(page.getByText(text, exact)),
     labelled: label => onTop(page.getByLabel(label, exact)),
@@ -32,6 +48,26 @@ export function asPhone(page) {
     async signIn({ login }, password = PASSWORD) {
       await page.enter({ 'ID or e-mail': login, Password: password });
       await page.press('Sign in');
+    },
+    /** Presses a button of the sheet that is open. */
+    confirm: name =>
+      page
+        .getByRole('dialog')
+        .getByRole('button', { name, ...exact })
+        .last()
+        .click(),
+    async signOut() {
+      await page.press(/^More/);
+      await page.press('Sign out');
+      await page.confirm('Sign out');
+    },
+    async goOffline() {
+      await page.route(isBackend, route => route.abort());
+      await setOnline(false);
+    },
+    async goOnline() {
+      await page.unroute(isBackend);
+      await setOnline(true);
     },
     saved: () => page.evaluate(() => JSON.stringify(localStorage)),
   });

@@ -1,6 +1,10 @@
 import { chunk } from 'es-toolkit';
 import { closingMark, frameOf, isClosedOn } from '../../../domain/branch/hours';
-import type { Branch, Student } from '../../../domain/branch/model';
+import {
+  isEnrolledOn,
+  type Branch,
+  type Student,
+} from '../../../domain/branch/model';
 import { addDays, type IsoDate } from '../../../domain/common/calendar';
 import { branchOf, enrolledAt } from '../branch/lookups';
 import type { Context } from '../common/context';
@@ -31,7 +35,7 @@ async function closeDate(
   roster: Student[],
   now: number,
 ) {
-  const students = roster.filter(({ enrolledOn }) => enrolledOn <= date);
+  const students = roster.filter(student => isEnrolledOn(student, date));
   const failedGroups = await eachDespiteFailures(
     'Closing a group',
     chunk(students, STUDENTS_A_TRANSACTION),

@@ -140,5 +140,5 @@ export async function openDayBook(
     return built.outcomes;
   }
 
-  return { stored, rebuild };
+  return { student, stored, rebuild };
 }

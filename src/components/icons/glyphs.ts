@@ -1,5 +1,6 @@
 // One import each: the package's index would bundle all of its icons.
 import Armchair from 'lucide-react-native/icons/armchair';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -16,6 +17,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -29,6 +31,7 @@ import X from 'lucide-react-native/icons/x';
 
 export const glyphs = {
   armchair: Armchair,
+  'chart-column': ChartColumn,
   check: Check,
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
@@ -45,6 +48,7 @@ export const glyphs = {
   lock: Lock,
   'log-out': LogOut,
   mail: Mail,
+  pencil: Pencil,
   phone: Phone,
   plus: Plus,
   search: Search,

@@ -1,17 +1,20 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../themes';
 import { PageFrame, useBottomSpace, type PageFrameProps } from './PageFrame';
 
 interface PageProps extends PageFrameProps {
   centered?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A screen whose content scrolls. */
-export function Page({ centered, children, ...frame }: PageProps) {
+export function Page({ centered, scrollRef, children, ...frame }: PageProps) {
   const bottomSpace = useBottomSpace();
   return (
     <PageFrame {...frame}>
       <ScrollView
+        ref={scrollRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

@@ -1,5 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { orderBy } from 'es-toolkit';
 import { DAY } from '../../../domain/common/calendar';
 import { storage } from '../../utils';
@@ -9,6 +10,24 @@ export const CACHE_KEY = 'cache';
 /** How many feeds are kept besides those on screen. */
 export const MAX_IDLE_FEEDS = 40;
 const MAX_AGE = 30 * DAY;
+/** In characters. A roster of 1,200 takes under half of it. */
+export const MAX_SAVED = 2_000_000;
+
+/** Saves the most recently live feeds that fit. */
+function serialize(saved: PersistedClient) {
+  let room = MAX_SAVED;
+  const queries = orderBy(
+    saved.clientState.queries,
+    [({ state }) => (state.data as Reading<unknown>).staleSince],
+    ['desc'],
+  ).filter(query => {
+    const size = JSON.stringify(query).length;
+    const fits = size <= room;
+    room -= fits ? size : 0;
+    return fits;
+  });
+  return JSON.stringify({ ...saved, clientState: { queries, mutations: [] } });
+}
 
 function dropOldest(client: QueryClient) {
   const cache = client.getQueryCache();
@@ -39,6 +58,7 @@ export function createCache(memberId: string, mayKeep: () => boolean) {
     maxAge: MAX_AGE,
     persister: createAsyncStoragePersister({
       key: CACHE_KEY,
+      serialize,
       storage: {
         ...storage,
         setItem: (key, value) => mayKeep() && storage.setItem(key, value),

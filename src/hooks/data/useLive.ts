@@ -19,7 +19,9 @@ export interface Live<T> {
   retry(): void;
 }
 
-interface LiveOptions {
+export interface LiveOptions {
+  /** Stops listening and keeps the data, for a large feed on a screen that is out of sight. */
+  paused?: boolean;
   /** False keeps it out of the phone's storage, as for contact details. */
   keep?: boolean;
   /** Shows the last feed's data until a new feed has its own. */
@@ -29,13 +31,13 @@ interface LiveOptions {
 /** A feed's data: from the phone's storage at once, then live from the server. */
 export function useLive<T>(
   feed: Feed<T> | null,
-  { keep = true, bridge }: LiveOptions = {},
+  { keep = true, bridge, paused }: LiveOptions = {},
 ): Live<T> {
   const listeners = useContext(ListenersContext)!;
   const queryKey = feed?.key ?? [];
   const hash = hashKey(queryKey);
   const hold = useEffectEvent(() => (feed ? listeners.hold(feed) : undefined));
-  useEffect(() => hold(), [hash]);
+  useEffect(() => (paused ? undefined : hold()), [hash, paused]);
 
   const { data: reading } = useQuery<Reading<T>>({
     queryKey,

@@ -14,3 +14,14 @@ export const rosterFeed = (branchId: string) =>
     ],
     orderBy: [['name', 'asc']],
   });
+
+/** A student whose records are wanted. A teacher names their branch, and gets only its part. */
+export interface Subject {
+  studentId: string;
+  branchId?: string;
+}
+
+export const about = (subject: Subject) =>
+  Object.entries(subject).map(
+    ([field, id]) => [field, '==', id] as [keyof Subject, '==', string],
+  );

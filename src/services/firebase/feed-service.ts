@@ -109,6 +109,17 @@ export const listFeed = <N extends CollectionName>(
   },
 });
 
+/** A feed's data in another shape, which `name` tells apart in the cache. */
+export const mapFeed = <T, U>(
+  feed: Feed<T>,
+  name: string,
+  change: (value: T) => U,
+): Feed<U> => ({
+  key: [...feed.key, name],
+  listen: sink =>
+    feed.listen({ ...sink, next: value => sink.next(change(value)) }),
+});
+
 type ValuesOf<Feeds> = {
   -readonly [K in keyof Feeds]: Feeds[K] extends Feed<infer T> ? T : never;
 };
