@@ -17,13 +17,19 @@ import {
   Toasts,
 } from './src/components';
 import { DeviceContext, type Device } from './src/device';
-import { MemberCache, useAppliedPreferences } from './src/hooks';
+import {
+  MemberCache,
+  useAppliedPreferences,
+  VendorsContext,
+  type Vendors,
+} from './src/hooks';
 import { useWords } from './src/i18n';
 import { RootNavigator } from './src/navigation';
 import { createStore } from './src/redux';
 
 interface AppProps {
   device: Device;
+  vendors: Vendors;
 }
 
 function Themed({ device, children }: { device: Device; children: ReactNode }) {
@@ -61,13 +67,15 @@ function Shell({ device, children }: { device: Device; children: ReactNode }) {
   );
 }
 
-/** The entry starts Firebase first, and hands in the device. */
-export function App({ device }: AppProps) {
+/** The entry starts Firebase first, and hands in the device and the vendors' adapters. */
+export function App({ device, vendors }: AppProps) {
   return (
     <Shell device={device}>
-      <MemberCache>
-        <RootNavigator />
-      </MemberCache>
+      <VendorsContext value={vendors}>
+        <MemberCache>
+          <RootNavigator />
+        </MemberCache>
+      </VendorsContext>
     </Shell>
   );
 }

@@ -3,10 +3,13 @@ import Config from 'react-native-config';
 import { App, UnconfiguredApp } from './App';
 import { name } from './app.json';
 import { phone, startCrashReports } from './src/device/phone';
-import { startFirebase } from './src/services';
+import { showPushes, startFirebase } from './src/services';
 
 const REQUIRED = ['FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID', 'FIREBASE_APP_ID'];
 const missing = REQUIRED.filter(setting => !Config[setting]);
+
+// Adapters for `push` and `media` are handed in here; docs/releasing.md says how.
+const vendors = {};
 
 startCrashReports(Config.SENTRY_DSN);
 if (missing.length === 0) {
@@ -18,12 +21,12 @@ if (missing.length === 0) {
     },
     phone.signInPersistence,
   );
+  showPushes(vendors.push, phone.notifications);
 }
 
-// Vendors' adapters are handed to App here; docs/releasing.md says how.
 const Seatglow = () =>
   missing.length === 0 ? (
-    <App device={phone} />
+    <App device={phone} vendors={vendors} />
   ) : (
     <UnconfiguredApp device={phone} missing={missing} />
   );

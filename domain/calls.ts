@@ -1,13 +1,17 @@
 import type { z } from 'zod';
+import { announcementCalls } from './announcements/calls';
 import { attendanceCalls } from './attendance/calls';
 import { authCalls } from './auth/calls';
 import { branchCalls } from './branch/calls';
+import { chatCalls } from './chat/calls';
 
 /** Every callable function: who may call it, what it takes and what it gives. */
 export const calls = {
   ...authCalls,
   ...branchCalls,
   ...attendanceCalls,
+  ...announcementCalls,
+  ...chatCalls,
 };
 
 export type Calls = typeof calls;

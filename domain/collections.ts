@@ -1,3 +1,4 @@
+import type { Announcement, AnnouncementMarks } from './announcements/model';
 import type {
   AttendanceSession,
   DailyStat,
@@ -11,6 +12,8 @@ import type {
   User,
 } from './auth/model';
 import type { Badge, Branch, Seat, Student, Terminal } from './branch/model';
+import type { ChatRoom, Message, ReadMark } from './chat/model';
+import type { DeviceToken, NotificationPref } from './push/model';
 
 /** Every Firestore collection, with the type of its documents. */
 export interface Collections {
@@ -27,6 +30,13 @@ export interface Collections {
   terminalEvents: TerminalEvent;
   attendanceSessions: AttendanceSession;
   dailyStats: DailyStat;
+  announcements: Announcement;
+  announcementMarks: AnnouncementMarks;
+  chatRooms: ChatRoom;
+  messages: Message;
+  readMarks: ReadMark;
+  deviceTokens: DeviceToken;
+  notificationPrefs: NotificationPref;
 }
 
 export type CollectionName = keyof Collections;

@@ -1,4 +1,4 @@
-import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectAuthEmulator, getAuth, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { startFirebase } from '../../src/services';
@@ -15,3 +15,5 @@ export function startEmulatedFirebase(host: string, persistence: Persistence) {
   connectFirestoreEmulator(firestore, host, PORTS.firestore);
   connectFunctionsEmulator(functions, host, PORTS.functions);
 }
+
+export const signedInId = () => getAuth().currentUser?.uid ?? '';

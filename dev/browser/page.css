@@ -32,3 +32,23 @@ body {
 * {
   scrollbar-width: none;
 }
+
+.notification {
+  position: fixed;
+  z-index: 10000;
+  top: 8px;
+  left: 50%;
+  translate: -50%;
+  display: grid;
+  width: min(300px, 100vw - 112px);
+  padding: 10px 14px;
+  border: 0;
+  border-radius: 16px;
+  background: #3b3d3c;
+  box-shadow: 0 4px 16px #0008;
+  color: #fff;
+  font: 13px/1.4 NotoSans-Regular;
+  text-align: left;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}

@@ -5,6 +5,7 @@ import { closeDays } from '../../functions/src/attendance/close-days';
 import { callAs, contextAt, join } from '../functions/in-process';
 import { seedAttendance } from './attendance';
 import { seedBranch, type SampleBranch } from './branches';
+import { seedConversations } from './conversations';
 import { SAMPLE_PASSWORD as password, studentName } from './people';
 
 /** Two branches with four weeks behind them, made by the real server code. */
@@ -77,5 +78,6 @@ export async function seed(now: number) {
     [riverside, hillside].map(branch => seedAttendance(branch, now)),
   );
   await closeDays(contextAt(now));
+  await seedConversations(riverside, parentId, now);
   return { branchId: riverside.branchId, terminalKey: riverside.key };
 }

@@ -36,7 +36,7 @@ async function doorRows(branchId: string) {
 
 /** The developer's front page. Its door terminal posts to the real function. */
 export function deskRoutes(
-  { mailbox }: StandIns,
+  { mailbox, push }: StandIns,
   { branchId, terminalKey }: { branchId: string; terminalKey: string },
 ) {
   return Router()
@@ -61,6 +61,14 @@ export function deskRoutes(
             <Table
               title="Mail and SMS"
               rows={newest(mailbox.letters).map(({ to, text }) => [to, text])}
+            />
+            <Table
+              title="Pushes"
+              rows={newest(push.sent).map(({ category, title, body }) => [
+                category,
+                title,
+                body,
+              ])}
             />
           </>,
         ),

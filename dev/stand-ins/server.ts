@@ -4,10 +4,14 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { HOST } from '../addresses';
 import { createMailbox } from './mailbox';
+import { createMediaHub } from './media-hub';
+import { createPushHub } from './push-hub';
 
 /** One server holds what the stand-ins share between processes and devices. */
 export async function startStandIns(port: number) {
   const mailbox = createMailbox();
+  const push = createPushHub();
+  const media = createMediaHub();
   /** Path prefixes that answer 503, as a vendor's outage would. */
   const outages = new Set<string>();
 
@@ -18,7 +22,9 @@ export async function startStandIns(port: number) {
         ? response.sendStatus(503)
         : next(),
     )
-    .use('/mailbox', mailbox.routes);
+    .use('/mailbox', mailbox.routes)
+    .use('/push', push.routes)
+    .use('/media', media.routes);
 
   const server = app.listen(port, HOST);
   await once(server, 'listening');
@@ -27,6 +33,8 @@ export async function startStandIns(port: number) {
     origin: `http://${HOST}:${(server.address() as AddressInfo).port}`,
     outages,
     mailbox,
+    push,
+    media,
     stop() {
       server.close();
       server.closeAllConnections();

@@ -26,6 +26,10 @@ export interface User extends Contact {
   createdAt: number;
 }
 
+/** Whether they are a member with a sign-in. */
+export const isJoined = (user: Pick<User, 'active' | 'login'>) =>
+  user.active && user.login !== null;
+
 export interface ParentLink {
   id: string;
   parentId: string;

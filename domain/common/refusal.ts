@@ -29,6 +29,15 @@ export const REFUSALS = {
   dayChanged: 'failed-precondition',
   notEnrolledThen: 'failed-precondition',
   overLimit: 'failed-precondition',
+  cannotChat: 'permission-denied',
+  fileType: 'invalid-argument',
+  fileEmpty: 'invalid-argument',
+  fileTooLarge: 'invalid-argument',
+  mediaNotSetUp: 'failed-precondition',
+  noViewer: 'failed-precondition',
+  cameraDenied: 'permission-denied',
+  photosDenied: 'permission-denied',
+  photoAsFile: 'invalid-argument',
 } as const;
 
 export type Reason = keyof typeof REFUSALS;

@@ -1,12 +1,12 @@
 import type { z } from 'zod';
-import type { User } from '../../domain/auth/model';
+import { isJoined, type User } from '../../domain/auth/model';
 import { calls, type CallName, type CallOutput } from '../../domain/calls';
 import type { Audience } from '../../domain/common/call';
-import { Refusal, refuseUnless } from '../../domain/common/refusal';
-import { handlers } from './handlers';
+import { refuseUnless } from '../../domain/common/refusal';
 import type { GuestContext } from './common/context';
 import { doc, read } from './common/store';
 import { checked } from './common/validation';
+import { handlers } from './handlers';
 
 /** The part of a verified ID token that decides who is calling. */
 export interface SignIn {
@@ -30,9 +30,10 @@ async function admit(who: Audience, signIn: SignIn | undefined) {
   }
   refuseUnless(signIn, 'signedOut');
   const user = await read(doc('users', signIn.uid));
-  if (!user?.active || !user.login || signIn.auth_time < user.validSince) {
-    throw new Refusal('signedOut');
-  }
+  refuseUnless(
+    user && isJoined(user) && signIn.auth_time >= user.validSince,
+    'signedOut',
+  );
   refuseUnless(ADMITS[who](user), 'forbidden');
   return user;
 }

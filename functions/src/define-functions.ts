@@ -1,6 +1,10 @@
 import { mapValues } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import {
+  onDocumentWritten,
+  type DocumentSnapshot,
+} from 'firebase-functions/firestore';
+import {
   HttpsError,
   onCall,
   onRequest,
@@ -9,17 +13,26 @@ import {
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { calls, FUNCTIONS_REGION, type CallName } from '../../domain/calls';
+import { HOUR } from '../../domain/common/calendar';
+import { fromStored } from '../../domain/common/instants';
 import { Refusal, REFUSALS } from '../../domain/common/refusal';
 import { answerCall } from './answer-call';
 import { answerTerminal } from './attendance/terminal-endpoint';
 import type { Context, Providers } from './common/context';
 import { logFailure } from './common/failures';
 import type { Endpoint } from './common/http';
+import type { Change } from './common/trigger';
 import { jobs } from './jobs';
+import { triggers } from './triggers';
 
 // Google's front end appends the address that it saw; earlier entries are the caller's own words.
 const addressOf = (request: Request) =>
   request.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? request.ip ?? '';
+
+const storedIn = (snapshot?: DocumentSnapshot) =>
+  snapshot?.exists
+    ? fromStored<never>(snapshot.id, snapshot.data()!)
+    : undefined;
 
 /** The whole backend as Cloud Functions, around the providers that an entry hands in. */
 export function defineFunctions(providers: Providers) {
@@ -63,10 +76,38 @@ export function defineFunctions(providers: Providers) {
       }
     });
 
+  const trigger = (
+    name: string,
+    follow: (change: Change<never>, context: Context) => Promise<unknown>,
+  ) =>
+    onDocumentWritten(
+      { document: `${name}/{id}`, retry: true, timeoutSeconds: 300 },
+      async ({ data, time }) => {
+        const now = Date.parse(time);
+        // A retry goes on for a day, but a push that late is no longer news.
+        const push = Date.now() - now < HOUR ? providers.push : undefined;
+        try {
+          await follow(
+            { before: storedIn(data?.before), after: storedIn(data?.after) },
+            { now, providers: { ...providers, push } },
+          );
+        } catch (error) {
+          logFailure(`Following ${name}`, error);
+          throw new Error('To be tried again.');
+        }
+      },
+    );
+
   return {
     ...mapValues(calls, (_, name) => callable(name)),
     ...mapValues(jobs, ({ schedule, run }) =>
       onSchedule({ schedule, timeoutSeconds: 300 }, () => run(context())),
+    ),
+    ...Object.fromEntries(
+      Object.entries(triggers).map(([name, follow]) => [
+        `${name}Written`,
+        trigger(name, follow),
+      ]),
     ),
     terminalEvents: endpoint('terminalEvents', answerTerminal),
   };

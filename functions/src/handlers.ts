@@ -1,10 +1,12 @@
 import type { CallName } from '../../domain/calls';
+import { takeDownAnnouncement } from './announcements/take-down';
 import { correctDay, dismissHeldEvents } from './attendance/corrections';
 import { addChild, redeemInvitation } from './auth/redeem';
 import { signInWithId } from './auth/sign-in';
 import { enrollStudent } from './branch/enroll';
 import { inviteParent, inviteTeacher } from './branch/invite';
 import { addTerminal } from './branch/terminals';
+import { openRoom } from './chat/open-room';
 import type { Handler } from './common/context';
 
 export const handlers: { [N in CallName]: Handler<N> } = {
@@ -17,4 +19,6 @@ export const handlers: { [N in CallName]: Handler<N> } = {
   addTerminal,
   correctDay,
   dismissHeldEvents,
+  takeDownAnnouncement,
+  openRoom,
 };

@@ -11,6 +11,7 @@ import {
 } from '../../domain/common/calendar';
 import type { Language } from '../../domain/common/fields';
 import { Refusal } from '../../domain/common/refusal';
+import { MEGABYTE } from '../../domain/media/attachments';
 import type en from './locales/en.json';
 
 type DateStyle = keyof typeof en.dates;
@@ -48,6 +49,10 @@ function wordsFor(t: TFunction, language: Language) {
             minutes: String(minutes % 60).padStart(2, '0'),
           }),
 
+    fileSize: (bytes: number) =>
+      bytes < MEGABYTE
+        ? `${Math.ceil(bytes / 1024)} KB`
+        : `${(bytes / MEGABYTE).toFixed(1)} MB`,
     failure(error: unknown): string {
       if (!(error instanceof Refusal)) {
         return t('errors.unknown');

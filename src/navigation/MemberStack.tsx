@@ -1,8 +1,9 @@
-import { Loaded, LinkButton, Page } from '../components';
+import { LinkButton, Loaded, Page } from '../components';
 import { ScopeContext, useLiveScope, useMember, useSignOut } from '../hooks';
 import { useWords } from '../i18n';
 import * as screens from '../screens';
 import { MemberTabs } from './MemberTabs';
+import { PushRouter } from './PushRouter';
 import { Screen, ScreenStack } from './stack';
 
 const accountScreens = (
@@ -12,8 +13,34 @@ const accountScreens = (
   </>
 );
 
+/** Another record gets a screen of its own, with none of the last one's state. */
+const byRecord = ({ params }: { params: { id: string } }) => params.id;
+
+const memberScreens = (
+  <>
+    <Screen name="Announcements" component={screens.AnnouncementsScreen} />
+    <Screen
+      name="Announcement"
+      component={screens.AnnouncementScreen}
+      getId={byRecord}
+    />
+    <Screen name="NewChat" component={screens.NewChatScreen} />
+    <Screen
+      name="ChatRoom"
+      component={screens.ChatRoomScreen}
+      getId={byRecord}
+    />
+    <Screen name="File" component={screens.FileScreen} />
+    <Screen name="Notifications" component={screens.NotificationsScreen} />
+  </>
+);
+
 const teacherScreens = (
   <>
+    <Screen
+      name="WriteAnnouncement"
+      component={screens.WriteAnnouncementScreen}
+    />
     <Screen name="EnrollStudent" component={screens.EnrollStudentScreen} />
     <Screen name="StudentHome" component={screens.StudentHomeScreen} />
     <Screen name="StudentStats" component={screens.StudentStatsScreen} />
@@ -50,8 +77,9 @@ export function MemberStack() {
   }
   return (
     <ScopeContext value={scope.data}>
-      <ScreenStack>
+      <ScreenStack beside={<PushRouter />}>
         <Screen name="Tabs" component={MemberTabs} />
+        {memberScreens}
         {accountScreens}
         {role === 'teacher' && teacherScreens}
       </ScreenStack>

@@ -1,6 +1,7 @@
-import { useMember } from '../hooks';
+import { useAnnouncementNews, useMember, useUnreadMessages } from '../hooks';
 import {
   BranchStatsScreen,
+  ChatsScreen,
   HomeScreen,
   MoreScreen,
   RosterScreen,
@@ -26,7 +27,15 @@ export function MemberTabs() {
           component: teaches ? BranchStatsScreen : StatsScreen,
         },
         {
+          name: 'Chat',
+          position: 'CIRCLE',
+          icon: 'message-circle',
+          component: ChatsScreen,
+          unread: useUnreadMessages(),
+        },
+        {
           name: 'More',
+          unread: useAnnouncementNews().unread,
           position: 'RIGHT',
           icon: 'ellipsis',
           component: MoreScreen,

@@ -1,6 +1,6 @@
 import { NavigationContainer, useTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Routes } from '../types';
 
 const { Navigator, Screen } = createNativeStackNavigator<Routes>();
@@ -15,10 +15,15 @@ interface ScreenStackProps {
 
 /** A stack of its own: nothing of an earlier one's history carries over. */
 export function ScreenStack({ beside, children }: ScreenStackProps) {
+  const [ready, setReady] = useState(false);
   return (
-    <NavigationContainer theme={useTheme()} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      onReady={() => setReady(true)}
+      theme={useTheme()}
+      documentTitle={{ enabled: false }}
+    >
       <Navigator screenOptions={{ headerShown: false }}>{children}</Navigator>
-      {beside}
+      {ready && beside}
     </NavigationContainer>
   );
 }

@@ -8,10 +8,17 @@ import {
 } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { storage } from '../utils';
+import { outboxSlice } from './reducers/outbox';
 import { preferencesSlice } from './reducers/preferences';
 import { sessionSlice } from './reducers/session';
+import { uploadsSlice } from './reducers/uploads';
 
-const reducer = combineSlices(sessionSlice, preferencesSlice);
+const reducer = combineSlices(
+  sessionSlice,
+  preferencesSlice,
+  outboxSlice,
+  uploadsSlice,
+);
 
 export type PhoneState = ReturnType<typeof reducer>;
 
@@ -27,6 +34,7 @@ export function createStore() {
       {
         key: 'phone',
         version: 1,
+        blacklist: [uploadsSlice.name],
         storage,
         transforms: [onlyWhenStaying],
         stateReconciler: autoMergeLevel2,

@@ -1,12 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Announcement } from '../../domain/announcements/model';
 import type { IssuedCode } from '../../domain/auth/model';
 import type { Person } from '../../domain/branch/model';
 import type { IsoDate } from '../../domain/common/calendar';
+import type { Attachment, LocalFile } from '../../domain/media/attachments';
 
 export type TabRoutes = {
   Home: undefined;
   Stats: undefined;
+  Chat: undefined;
   More: undefined;
 };
 
@@ -22,6 +25,13 @@ export type Routes = {
   StudentHome: { studentId: string };
   StudentStats: { studentId: string; date?: IsoDate };
   Review: undefined;
+  Announcements: undefined;
+  Announcement: { id: string };
+  WriteAnnouncement: { existing?: Announcement };
+  NewChat: undefined;
+  ChatRoom: { id: string };
+  File: { file: Attachment | LocalFile };
+  Notifications: undefined;
   EnrollStudent: undefined;
   /** A parent of the student, or with no student a teacher. */
   Invite: { student?: Person };

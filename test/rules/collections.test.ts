@@ -26,7 +26,7 @@ const BRANCH = [
 const OF_BRANCH = { branchId: 'here' };
 const OF_STUDENT = { studentId: 'self', branchId: 'here' };
 
-/** For each collection: a document's id, its fields, and who may read it. */
+/** For each collection: a document's id, its fields, and who may read it. owners.test.ts has the writes that are allowed. */
 const TABLE = {
   users: ['self', USERS.self, ['self', ...STAFF]],
   parentLinks: [
@@ -45,6 +45,17 @@ const TABLE = {
   terminalEvents: ['one', OF_STUDENT, STAFF],
   attendanceSessions: ['one', OF_STUDENT, FAMILY_AND_STAFF],
   dailyStats: ['one', OF_STUDENT, FAMILY_AND_STAFF],
+  announcements: ['one', { ...OF_BRANCH, authorId: 'someone' }, BRANCH],
+  announcementMarks: ['self', {}, ['self']],
+  chatRooms: [
+    'desk:here_self',
+    { memberIds: ['desk:here', 'self'] },
+    ['self', ...STAFF],
+  ],
+  messages: ['one', { roomId: 'self_teacher' }, ['self', 'teacher']],
+  readMarks: ['one', { userId: 'self' }, []],
+  deviceTokens: ['one', { userId: 'self' }, []],
+  notificationPrefs: ['self', {}, ['self']],
   unheardOf: ['one', OF_STUDENT, []],
 };
 
@@ -82,6 +93,16 @@ test.each([
   ['users', ['branchIds', 'array-contains', 'here'], STAFF],
   ['parentLinks', ['studentId', '==', 'self'], ['self']],
   ['invitations', ['branchId', '==', 'here'], []],
+  ['announcements', ['branchId', '==', 'here'], BRANCH],
+  [
+    'chatRooms',
+    ['memberIds', 'array-contains-any', ['teacher', 'desk:here']],
+    ['teacher'],
+  ],
+  ['chatRooms', ['memberIds', 'array-contains-any', ['self', 'desk:here']], []],
+  ['chatRooms', ['unreadBy', 'array-contains', 'self'], ['self']],
+  ['messages', ['roomId', '==', 'desk:here_self'], ['self', ...STAFF]],
+  ['messages', ['senderId', '==', 'self'], []],
 ])('%s where %j is listed by %j', async (name, filter, readers) => {
   expect(
     await whoMay(db => getDocs(query(collection(db, name), where(...filter)))),

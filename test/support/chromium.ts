@@ -56,6 +56,26 @@ export function asPhone(page) {
         .getByRole('button', { name, ...exact })
         .last()
         .click(),
+    /** Presses a button that opens a file picker, and picks the file. */
+    async pick(name, file) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        page.press(name),
+      ]);
+      await chooser.setFiles(
+        file.buffer ? { mimeType: 'application/octet-stream', ...file } : file,
+      );
+    },
+    async say(text) {
+      await page.enter({ Message: text });
+      await page.press('Send');
+    },
+    async chatWith(name) {
+      await page.press(/^Chat/);
+      await page.press('New chat');
+      await page.press(name);
+      await page.labelled('Message').waitFor();
+    },
     async signOut() {
       await page.press(/^More/);
       await page.press('Sign out');

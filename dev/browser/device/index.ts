@@ -1,11 +1,22 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import type { Device } from '../../../src/device';
 import { DateTimeInput } from './DateTimeInput';
+import { documents } from './documents';
+import { keptFiles } from './kept-files';
+import { allowNotifications, notifications } from './notifications';
+import { PdfView } from './PdfView';
+import { pickers } from './pickers';
 
 /** The browser's version of each thing that a phone does. */
 export const browser: Device = {
   signInPersistence: browserLocalPersistence,
   hideSplash() {},
   reportCrash: console.error,
+  openSystemSettings: allowNotifications,
+  pickers,
+  keptFiles,
+  documents,
+  notifications,
   DateTimeInput,
+  PdfView,
 };

@@ -19,7 +19,7 @@ import { createShelf } from '../common/shelf';
 import {
   collection,
   doc,
-  list,
+  listWhereIn,
   transact,
   type Transaction,
 } from '../common/store';
@@ -152,8 +152,5 @@ export async function countHeldEvents(
   const held = collection('terminalEvents')
     .where('branchId', '==', branch.id)
     .where('studentId', '==', null);
-  const events = await Promise.all(
-    chunk(badges, 30).map(some => list(held.where('badge', 'in', some))),
-  );
-  await recordEvents(branch, events.flat(), now);
+  await recordEvents(branch, await listWhereIn(held, 'badge', badges), now);
 }

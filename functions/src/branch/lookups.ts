@@ -1,8 +1,10 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { User } from '../../../domain/auth/model';
 import { refuseUnless } from '../../../domain/common/refusal';
 import {
   collection,
   doc,
+  list,
   read,
   readExisting,
   type Transaction,
@@ -30,4 +32,21 @@ export async function studentOf(
     'notFound',
   );
   return student;
+}
+
+export const linksOf = (studentId: string, tx?: Transaction) =>
+  list(collection('parentLinks').where('studentId', '==', studentId), tx);
+
+export const parentIdsOf = async (studentId: string) =>
+  (await linksOf(studentId)).map(link => link.parentId);
+
+/** A record of the teacher's branch. Any other is as good as missing. */
+export async function readOwn<T extends { branchId: string }>(
+  teacher: User,
+  ref: DocumentReference<T>,
+  tx?: Transaction,
+) {
+  const record = await read(ref, tx);
+  refuseUnless(record?.branchId === teacher.branchId, 'notFound');
+  return record;
 }

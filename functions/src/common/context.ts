@@ -5,7 +5,9 @@ import type {
   Calls,
   CheckedInput,
 } from '../../../domain/calls';
+import type { PushSender } from '../../../domain/push/push-service';
 import type { MailService, SmsService } from '../auth/messengers';
+import type { MediaEraser } from '../media/media-eraser';
 
 /** What an entry hands in. A provider that is left out is simply absent. */
 export interface Providers {
@@ -13,6 +15,8 @@ export interface Providers {
   identity: { origin: string; apiKey(): string };
   mail?: MailService;
   sms?: SmsService;
+  push?: PushSender;
+  media?: MediaEraser;
 }
 
 export interface Context {

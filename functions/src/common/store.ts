@@ -1,3 +1,4 @@
+import { chunk, uniq } from 'es-toolkit';
 import {
   getFirestore,
   type DocumentReference,
@@ -84,6 +85,29 @@ export async function readById<N extends CollectionName>(
 export async function list<T>(query: Query<T>, tx?: Transaction) {
   const { docs } = await (tx ? tx.get(query) : query.get());
   return docs.map(snapshot => snapshot.data());
+}
+
+/** An `in` query with any number of values. */
+export async function listWhereIn<T>(
+  query: Query<T>,
+  field: keyof T & string,
+  values: string[],
+) {
+  const found = await Promise.all(
+    chunk(uniq(values), 30).map(some => list(query.where(field, 'in', some))),
+  );
+  return found.flat();
+}
+
+/** Deletes all that a query finds, a page at a time. */
+export async function deleteAll(query: Query<object>) {
+  const { docs } = await query.select().limit(400).get();
+  if (docs.length > 0) {
+    await docs
+      .reduce((batch, { ref }) => batch.delete(ref), getFirestore().batch())
+      .commit();
+    await deleteAll(query);
+  }
 }
 
 /** `update`, which skips converters, with instants stored as timestamps. */

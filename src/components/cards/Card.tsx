@@ -6,16 +6,19 @@ import { Touchable } from '../buttons/Touchable';
 interface CardProps {
   /** Colors the left edge. */
   edge?: Tone;
+  /** For screen readers, when the content has no words. */
+  label?: string;
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ edge, onPress, style, children }: CardProps) {
+export function Card({ edge, label, onPress, style, children }: CardProps) {
   const colors = useColors();
   const Frame = onPress ? Touchable : View;
   return (
     <Frame
+      aria-label={label}
       onPress={onPress}
       style={[styles.card, { backgroundColor: colors.card }, style]}
     >

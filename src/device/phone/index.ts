@@ -1,9 +1,15 @@
 import { getReactNativePersistence } from 'firebase/auth';
 import BootSplash from 'react-native-bootsplash';
+import { openSettings } from 'react-native-permissions';
 import type { Device } from '../capabilities';
 import { reportCrash } from './crash-reports';
 import { DateTimeInput } from './DateTimeInput';
+import { documents } from './documents';
+import { keptFiles } from './kept-files';
 import { keyStore } from './key-store';
+import { notifications } from './notifications';
+import { PdfView } from './PdfView';
+import { pickers } from './pickers';
 
 export { startCrashReports } from './crash-reports';
 
@@ -11,5 +17,11 @@ export const phone: Device = {
   signInPersistence: getReactNativePersistence(keyStore),
   hideSplash: () => BootSplash.hide({ fade: true }),
   reportCrash,
+  openSystemSettings: () => openSettings(),
+  pickers,
+  keptFiles,
+  documents,
+  notifications,
   DateTimeInput,
+  PdfView,
 };

@@ -1,9 +1,9 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext } from 'react';
 import { useDispatch } from 'react-redux';
 import type { User } from '../../../domain/auth/model';
 import { useDevice } from '../../device';
 import { signedIn, usePhoneState } from '../../redux';
-import { forgetSignIn, signInMember, type Credentials } from '../../services';
+import { signInMember, type Credentials } from '../../services';
 
 export const MemberContext = createContext<User | null>(null);
 
@@ -11,18 +11,8 @@ export const MemberContext = createContext<User | null>(null);
 export const useMember = () => useContext(MemberContext)!;
 
 /** Who the phone remembers. Launch goes by this, and never waits for Auth. */
-export function useRememberedMember() {
-  const { reportCrash } = useDevice();
-  const member = usePhoneState(({ session }) => session.member);
-  const nobody = member === null;
-  // This also clears a sign-in that the iOS keychain kept through a reinstall.
-  useEffect(() => {
-    if (nobody) {
-      forgetSignIn().catch(reportCrash);
-    }
-  }, [nobody, reportCrash]);
-  return member;
-}
+export const useRememberedMember = () =>
+  usePhoneState(({ session }) => session.member);
 
 export function useSignIn() {
   const dispatch = useDispatch();

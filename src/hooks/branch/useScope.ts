@@ -23,7 +23,11 @@ export const ScopeContext = createContext<Scope | null>(null);
 
 export const useScope = () => useContext(ScopeContext)!;
 
-export const useBranch = () => useScope().branch;
+/** The branch in scope, or the one that a record names, if it is among the member's. */
+export function useBranch(id?: string) {
+  const { branch, branches } = useScope();
+  return branches.find(one => one.id === id) ?? branch;
+}
 
 /** The student whom a family's screen is about. */
 export const useStudent = () => useScope().student!;

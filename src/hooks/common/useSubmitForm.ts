@@ -53,6 +53,7 @@ export function useSubmitForm<Typed extends FieldValues, Checked>(
   const { errors, isSubmitting, isSubmitted, isSubmitSuccessful, isDirty } =
     form.formState;
 
+  const editing = !isSubmitting && !isSubmitSuccessful;
   const submit = form.handleSubmit(async input => {
     try {
       await save(input);
@@ -79,8 +80,9 @@ export function useSubmitForm<Typed extends FieldValues, Checked>(
     submit: () => !isSubmitting && submit(),
     busy: isSubmitting,
     failure: errors.root?.message,
+    editing,
     /** Holds typing that leaving would lose. */
-    unsaved: isDirty && !isSubmitting && !isSubmitSuccessful,
+    unsaved: isDirty && editing,
   };
 }
 

@@ -1,9 +1,39 @@
-import { TabHeader } from '../../components';
-import { fortnightOf, useStudentDays, useToday } from '../../hooks';
+import { useNavigation } from '@react-navigation/native';
+import { Icon, LinkCard, Row, ShortcutTile, TabHeader } from '../../components';
+import {
+  fortnightOf,
+  useAnnouncementNews,
+  useStudentDays,
+  useToday,
+} from '../../hooks';
+import { useWords } from '../../i18n';
 import { StatusPage } from './StatusPage';
 
 export function HomeScreen() {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const { latest, unread } = useAnnouncementNews();
   // Stats then opens at once, and offline too, before its first visit.
   useStudentDays(fortnightOf(useToday()));
-  return <StatusPage Header={TabHeader} />;
+  return (
+    <StatusPage Header={TabHeader}>
+      <Row wrap>
+        <ShortcutTile
+          icon="megaphone"
+          label={t('announcements.title')}
+          unread={unread}
+          onPress={() => navigate('Announcements')}
+        />
+      </Row>
+      {latest && (
+        <LinkCard
+          caption={t('announcements.latest')}
+          title={latest.title}
+          onPress={() => navigate('Announcement', { id: latest.id })}
+        >
+          <Icon name={latest.pinned ? 'pin' : 'megaphone'} tone="accent" />
+        </LinkCard>
+      )}
+    </StatusPage>
+  );
 }

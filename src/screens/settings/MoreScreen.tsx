@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Avatar, MenuRow, Page, Stack, Text } from '../../components';
-import { useMember, useScope, useSignOut } from '../../hooks';
+import {
+  useAnnouncementNews,
+  useMember,
+  useScope,
+  useSignOut,
+} from '../../hooks';
 import { useWords } from '../../i18n';
 import { space } from '../../themes';
 import { dotted, givenName } from '../../utils';
@@ -32,6 +37,17 @@ export function MoreScreen() {
         </Stack>
       </Stack>
       <Stack>
+        <MenuRow
+          icon="megaphone"
+          label={t('announcements.title')}
+          unread={useAnnouncementNews().unread}
+          onPress={() => navigate('Announcements')}
+        />
+        <MenuRow
+          icon="bell"
+          label={t('notifications.title')}
+          onPress={() => navigate('Notifications')}
+        />
         {manager && (
           <MenuRow
             icon="user-plus"

@@ -25,3 +25,14 @@ export const about = (subject: Subject) =>
   Object.entries(subject).map(
     ([field, id]) => [field, '==', id] as [keyof Subject, '==', string],
   );
+
+export const membersFeed = (branchId: string) =>
+  listFeed('users', {
+    where: [
+      ['branchIds', 'array-contains', branchId],
+      ['active', '==', true],
+    ],
+  });
+
+export const linksFeed = (subject: Subject) =>
+  listFeed('parentLinks', { where: about(subject) });

@@ -1,0 +1,54 @@
+import { compact } from 'es-toolkit';
+import { isPhoto } from '../../../domain/media/attachments';
+import { branchOf } from '../branch/lookups';
+import { collection, list } from '../common/store';
+import type { Trigger } from '../common/trigger';
+import { notify } from '../push/notify';
+import { recountRoom } from './recount';
+
+export const followMessage: Trigger<'messages'> = async (
+  { before, after: message },
+  { providers },
+) => {
+  const counted = !before && message && (await recountRoom(message.roomId));
+  if (!counted) {
+    return;
+  }
+  const { room, readersOf } = counted;
+  const readers = room.memberIds
+    .filter(id => id !== message.sideId)
+    .flatMap(readersOf);
+  const teacher = room.memberIds
+    .flatMap(readersOf)
+    .find(({ role }) => role === 'teacher');
+  const branch = teacher && (await branchOf(teacher));
+  const { senderName, text, attachment } = message;
+  await notify(
+    readers.map(({ id }) => id),
+    {
+      cause: [message.id],
+      category: 'chat',
+      target: { screen: 'ChatRoom', id: room.id },
+      text: ({ t }) => ({
+        title: compact([senderName, branch?.name]).join(' · '),
+        body: text ?? (isPhoto(attachment!) ? t('photo') : attachment!.name),
+      }),
+    },
+    providers,
+  );
+};
+
+export const followReadMark: Trigger<'readMarks'> = async ({ after }) =>
+  after && recountRoom(after.roomId);
+
+export async function recountRoomsOf(sideId: string) {
+  for (const { id } of await list(
+    collection('chatRooms').where('memberIds', 'array-contains', sideId),
+  )) {
+    await recountRoom(id);
+  }
+}
+
+/** A member's rooms close and open with their links and membership. */
+export const followMember: Trigger<'users'> = async ({ before }) =>
+  before && recountRoomsOf(before.id);

@@ -1,0 +1,30 @@
+import { roomIdOf } from '../../../domain/chat/model';
+import { refuseUnless } from '../../../domain/common/refusal';
+import type { Handler } from '../common/context';
+import { doc, read, transact } from '../common/store';
+import { readSides } from './sides';
+
+export const openRoom: Handler<'openRoom'> = async (
+  { otherId },
+  { caller },
+) => {
+  const memberIds = [caller.id, otherId].sort();
+  const { open, sides } = await readSides(memberIds);
+  refuseUnless(open, 'cannotChat');
+  const ref = doc('chatRooms', roomIdOf(memberIds));
+  await transact(async tx => {
+    if (!(await read(ref, tx))) {
+      tx.create(ref, {
+        id: ref.id,
+        memberIds,
+        sides,
+        open,
+        lastMessageAt: null,
+        lastMessage: null,
+        unread: {},
+        unreadBy: [],
+      });
+    }
+  });
+  return { roomId: ref.id };
+};

@@ -1,0 +1,69 @@
+import {
+  deviceTokenId,
+  type PushCategory,
+  type PushTarget,
+} from '../../../domain/push/model';
+import type { Providers } from '../common/context';
+import { eachDespiteFailures } from '../common/failures';
+import { idFrom } from '../common/ids';
+import { collection, doc, listWhereIn, readById } from '../common/store';
+import { pushWords, type PushWords } from './words';
+
+export interface News {
+  /** What happened. The same cause gives the same notification. */
+  cause: (string | number)[];
+  category: PushCategory;
+  target: PushTarget;
+  text(words: PushWords): { title: string; body: string };
+}
+
+const MAX_BODY = 140;
+
+const shortened = (text: string) => {
+  const letters = [...text];
+  return letters.length > MAX_BODY
+    ? `${letters.slice(0, MAX_BODY).join('')}…`
+    : text;
+};
+
+/** Pushes to each device of the members who want the category. It tries them all, then throws if any is worth another try. */
+export async function notify(
+  userIds: string[],
+  { cause, category, target, text }: News,
+  { push }: Providers,
+) {
+  if (!push) {
+    return;
+  }
+  const devices = await listWhereIn(
+    collection('deviceTokens'),
+    'userId',
+    userIds,
+  );
+  const prefs = await readById(
+    'notificationPrefs',
+    devices.map(({ userId }) => userId),
+  );
+  const failed = await eachDespiteFailures(
+    'Sending a push',
+    devices
+      .filter(({ userId }) => prefs.get(userId)?.[category] ?? true)
+      .map(device => ({ ...device, id: device.userId })),
+    async ({ userId, token, language }) => {
+      const { title, body } = text(pushWords(language));
+      const answer = await push.send(userId, category, {
+        id: idFrom(userId, ...cause),
+        token,
+        title,
+        body: shortened(body),
+        target,
+      });
+      if (answer === 'unknownToken') {
+        await doc('deviceTokens', deviceTokenId(userId, token)).delete();
+      }
+    },
+  );
+  if (failed.length > 0) {
+    throw new Error(`${failed.length} pushes were not sent`);
+  }
+}

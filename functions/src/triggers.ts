@@ -1,0 +1,20 @@
+import type { CollectionName } from '../../domain/collections';
+import { followAnnouncement } from './announcements/follow-announcement';
+import { pushMovement } from './attendance/push-movement';
+import {
+  followMember,
+  followMessage,
+  followReadMark,
+} from './chat/follow-chat';
+import type { Trigger } from './common/trigger';
+import { claimToken } from './push/tokens';
+
+/** What follows a write, by collection. */
+export const triggers = {
+  students: pushMovement,
+  announcements: followAnnouncement,
+  messages: followMessage,
+  readMarks: followReadMark,
+  users: followMember,
+  deviceTokens: claimToken,
+} satisfies { [N in CollectionName]?: Trigger<N> };

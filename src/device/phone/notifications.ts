@@ -1,0 +1,84 @@
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import { escape } from 'es-toolkit';
+import { Platform } from 'react-native';
+import { requestNotifications } from 'react-native-permissions';
+import type { PushMessage } from '../../../domain/push/model';
+import { i18n } from '../../i18n';
+import type { Notifications } from '../capabilities';
+
+const taken = new Set<string>();
+let waiting: PushMessage | undefined;
+let onTap: ((message: PushMessage) => void) | undefined;
+
+// One tap can be reported as an event and again as the launch's notification.
+function take({ id, data }: Notification = {}) {
+  if (id && data && !taken.has(id)) {
+    taken.add(id);
+    waiting = JSON.parse(String(data.message));
+  }
+  if (waiting && onTap) {
+    onTap(waiting);
+    waiting = undefined;
+  }
+}
+
+async function hear({ type, detail }: Event) {
+  if (type === EventType.PRESS) {
+    take(detail.notification);
+  }
+}
+
+// notifee wants its background handler set as the bundle loads.
+notifee.onBackgroundEvent(hear);
+notifee.onForegroundEvent(hear);
+
+export const notifications: Notifications = {
+  isAllowed: async () =>
+    (await notifee.getNotificationSettings()).authorizationStatus >=
+    AuthorizationStatus.AUTHORIZED,
+  ask: () => requestNotifications(['alert', 'badge', 'sound']),
+  async show(message) {
+    const { id, title, body, category } = message;
+    const channelId = await notifee.createChannel({
+      id: category,
+      name: i18n.t(`notifications.categories.${category}`),
+      importance: AndroidImportance.HIGH,
+    });
+    // Android reads a notification's text as HTML.
+    const plain = Platform.OS === 'android' ? escape : String;
+    await notifee.displayNotification({
+      id,
+      title: plain(title),
+      body: plain(body),
+      data: { message: JSON.stringify(message) },
+      android: {
+        channelId,
+        smallIcon: 'ic_notification',
+        pressAction: { id: 'default' },
+      },
+      ios: { sound: 'default' },
+    });
+  },
+  onTap(handler) {
+    onTap = handler;
+    notifee
+      .getInitialNotification()
+      .then(initial => take(initial?.notification));
+    return () => {
+      onTap = undefined;
+    };
+  },
+  setBadge: count => notifee.setBadgeCount(count),
+  async clear() {
+    await Promise.all([
+      notifee.cancelAllNotifications(),
+      notifee.setBadgeCount(0),
+    ]);
+  },
+};

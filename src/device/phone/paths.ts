@@ -1,0 +1,13 @@
+import { exists, unlink } from '@dr.pogodin/react-native-fs';
+
+export const pathOf = (uri: string) =>
+  decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+export const uriOf = (path: string) =>
+  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+
+export async function removePath(path: string) {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}

@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { useDispatch } from 'react-redux';
+import type { Message } from '../../../domain/chat/model';
+import { useDevice } from '../../device';
+import {
+  messageDequeued,
+  usePhoneState,
+  type QueuedMessage,
+} from '../../redux';
+
+export function useQueuedMessage({ id, file }: QueuedMessage) {
+  const dispatch = useDispatch();
+  const { keptFiles } = useDevice();
+  const { data: uri } = useQuery({
+    queryKey: ['kept', id],
+    queryFn: () => keptFiles.locate(id),
+    enabled: file !== null,
+    staleTime: Infinity,
+  });
+  return {
+    file: file && { ...file, uri: uri ?? '' },
+    percent: usePhoneState(({ uploads }) => uploads[id]),
+    remove: () => dispatch(messageDequeued(id)),
+  };
+}
+
+/** A message in a room: stored, or still on this phone. */
+export type ChatLine = Message | QueuedMessage;
+export type QueuedLine = QueuedMessage;

@@ -1,0 +1,21 @@
+import { getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
+import type { Message } from '../../../domain/chat/model';
+import { codeOf, refuseUnless } from '../../../domain/common/refusal';
+import { docRef } from '../firebase/feed-service';
+
+/** Stores a message once, however often it is called. Refuses with `cannotChat` one that never will be. */
+export async function sendMessage({
+  id,
+  ...message
+}: Omit<Message, 'sentAt' | 'readAt'>) {
+  const ref = docRef('messages', id);
+  try {
+    await setDoc(ref, { ...message, sentAt: serverTimestamp(), readAt: null });
+  } catch (error) {
+    if (codeOf(error) !== 'permission-denied') {
+      throw error;
+    }
+    // The rules deny a second copy too. If it is the sign-in that has ended, this read fails as well, and the message waits.
+    refuseUnless((await getDocFromServer(ref)).exists(), 'cannotChat');
+  }
+}
