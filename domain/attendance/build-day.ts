@@ -1,3 +1,4 @@
+import { isEqual, partition } from 'es-toolkit';
 import type { DayFrame } from '../branch/hours';
 import { MINUTE, minutesBetween } from '../common/calendar';
 import type {
@@ -41,43 +42,49 @@ function cutOut(stretches: Stretch[], { from, to }: Interval) {
   });
 }
 
+/** `sequel` is how a session that the correction left open went on. */
 function applyCorrection(
   stretches: Stretch[],
   correction: Correction,
+  sequel: Stretch | undefined,
 ): Stretch[] {
   const { before, after } = correction;
-  if (after?.outAt === null) {
-    // The replay has opened this session; only what it replaces is left to remove.
-    return before && before.inAt <= after.inAt
-      ? cutOut(stretches, { from: before.inAt, to: after.inAt })
-      : stretches;
-  }
+  // A change replaces one session. Others that a late upload reveals within its old span stay.
+  const [revealed, replaced] = partition(stretches, ({ inAt }) =>
+    Boolean(before && after && inAt > before.inAt + MINUTE),
+  );
   const kept = before
-    ? cutOut(stretches, intervalOf(before, correction))
+    ? [...cutOut(replaced, intervalOf(before, correction)), ...revealed]
     : stretches;
   return after
     ? [
         ...cutOut(kept, intervalOf(after, correction)),
-        { ...after, source: 'manual', status: 'closed' },
+        {
+          outAt: after.outAt,
+          status: 'closed',
+          ...sequel,
+          inAt: after.inAt,
+          source: 'manual',
+        },
       ]
     : kept;
 }
 
 function isSettledBy(correction: Correction, doubt: Doubt) {
-  const covers = (span: Span | null) => {
-    const interval = span && intervalOf(span, correction);
-    // Teachers type whole minutes, and taps have seconds.
-    const slack = doubt.kind === 'noEntry' ? MINUTE : 0;
-    return (
-      interval && interval.from <= doubt.at && doubt.at <= interval.to + slack
-    );
-  };
+  const { before, after, settles } = correction;
+  const span = after ?? before;
+  // "Still in the room" does not say that the student never left it.
+  const speaksFor =
+    span &&
+    (doubt.kind === 'noEntry' || after?.outAt !== null) &&
+    intervalOf(span, correction);
+  // Teachers type whole minutes, and taps have seconds.
+  const slack = doubt.kind === 'noEntry' ? MINUTE : 0;
   return (
-    covers(correction.before) ||
-    covers(correction.after) ||
-    correction.settles.some(
-      ({ kind, at }) => kind === doubt.kind && at === doubt.at,
-    )
+    (speaksFor &&
+      speaksFor.from <= doubt.at &&
+      doubt.at <= speaksFor.to + slack) ||
+    settles.some(settled => isEqual(settled, doubt))
   );
 }
 
@@ -105,7 +112,11 @@ export function buildDay(
 ) {
   const replay = replayTaps(taps, corrections, frame.closesAt, now);
   const sessions = corrections
-    .reduce(applyCorrection, replay.stretches)
+    .reduce(
+      (stretches, correction) =>
+        applyCorrection(stretches, correction, replay.sequels.get(correction)),
+      replay.stretches,
+    )
     .sort((a, b) => a.inAt - b.inAt)
     .map((stretch): Session => ({
       ...stretch,

@@ -46,6 +46,8 @@ export interface AttendanceSession extends Session {
 export interface Doubt {
   kind: 'noExit' | 'noEntry';
   at: number;
+  /** For a session left open at closing, its start: settling one does not settle another. */
+  inAt?: number;
 }
 
 export interface Correction {
@@ -54,7 +56,7 @@ export interface Correction {
   before: Span | null;
   /** The session that it put in. */
   after: Span | null;
-  /** The doubts that a confirmation accepted. */
+  /** The doubts that the teacher saw and answered with it. */
   settles: Doubt[];
   reason: string;
   authorId: string;

@@ -77,9 +77,13 @@ export function planCorrection(
     wish.kind === 'add' || others.length < sessions.length,
     'dayChanged',
   );
+  const after = wish.kind === 'void' ? null : spanOf(wish, others, branch, now);
+  const end = after?.outAt === null ? after.inAt : (before?.outAt ?? Infinity);
   return {
     before,
-    after: wish.kind === 'void' ? null : spanOf(wish, others, branch, now),
-    settles: [],
+    after,
+    settles: doubts.filter(
+      ({ at }) => before && before.inAt <= at && at <= end,
+    ),
   };
 }

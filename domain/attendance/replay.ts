@@ -6,30 +6,25 @@ const DUPLICATE_WINDOW = MINUTE;
 export type TapOutcome = 'accepted' | 'duplicate' | 'discarded';
 export type Stretch = Omit<Session, 'minutes'>;
 
-/** A tap, or the start or end that a teacher gave to an unfinished session. */
+/** A tap, or the moment at which a teacher said that the student was, or was not, in the room. */
 interface Step extends Tap {
-  manual?: true;
-  /** A manual exit ends only the session that began by this time. */
-  endsSessionOf?: number;
+  correction?: Correction;
 }
 
 export const tapKey = ({ direction, at }: Tap) => `${at}${direction}`;
 
-function manualSteps({ before, after, at }: Correction): Step[] {
-  if (after && after.outAt === null) {
-    return [{ direction: 'in', at: after.inAt, manual: true }];
-  }
-  if (before && before.outAt === null) {
-    return [
-      {
-        direction: 'out',
-        at: Math.max(at, before.inAt),
-        manual: true,
-        endsSessionOf: before.inAt,
-      },
-    ];
-  }
-  return [];
+function manualSteps(correction: Correction): Step[] {
+  const { before, after } = correction;
+  const open = [after, before].find(span => span?.outAt === null);
+  return open
+    ? [
+        {
+          direction: open === after ? 'in' : 'out',
+          at: Math.max(correction.at, before?.inAt ?? 0),
+          correction,
+        },
+      ]
+    : [];
 }
 
 /** Walks a day's taps in time order, whatever order they arrived in. */
@@ -45,6 +40,7 @@ export function replayTaps(
   const stretches: Stretch[] = [];
   const doubts: Doubt[] = [];
   const outcomes = new Map<string, TapOutcome>();
+  const sequels = new Map<Correction, Stretch>();
   let accepted: Tap | undefined;
 
   const current = () => {
@@ -58,14 +54,20 @@ export function replayTaps(
     stretch.status = at > closesAt ? 'autoClosed' : 'closed';
   };
 
-  function takeManual({ direction, at, endsSessionOf = at }: Step) {
+  function takeManual({ direction, at }: Tap, correction: Correction) {
     const open = current();
-    if (open && open.inAt <= endsSessionOf) {
+    if (
+      open &&
+      (direction === 'in' ||
+        open.source === 'manual' ||
+        open.inAt <= correction.before!.inAt)
+    ) {
       leave(open, at);
       accepted = undefined;
     }
     if (direction === 'in') {
       enter(at, 'manual');
+      sequels.set(correction, current()!);
       accepted = undefined;
     }
   }
@@ -101,10 +103,12 @@ export function replayTaps(
     const [first, second] = steps;
     const swap =
       second?.at === first?.at &&
+      !first?.correction &&
+      !second?.correction &&
       second?.direction === (current() ? 'out' : 'in');
     const step = steps.splice(swap ? 1 : 0, 1)[0]!;
-    if (step.manual) {
-      takeManual(step);
+    if (step.correction) {
+      takeManual(step, step.correction);
     } else {
       outcomes.set(tapKey(step), takeTap(step));
     }
@@ -113,7 +117,12 @@ export function replayTaps(
   const unfinished = current();
   if (unfinished && now >= closesAt) {
     leave(unfinished, Infinity);
-    doubts.push({ kind: 'noExit', at: closesAt });
+    doubts.push({ kind: 'noExit', at: closesAt, inAt: unfinished.inAt });
   }
-  return { stretches, doubts, outcomes };
+  return {
+    stretches: stretches.filter(({ source }) => source === 'terminal'),
+    sequels,
+    doubts,
+    outcomes,
+  };
 }

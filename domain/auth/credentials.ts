@@ -13,6 +13,16 @@ export const tidyCode = (typed: string) =>
     .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
     .toUpperCase();
 
+const SPELLED_CODE = new RegExp(
+  `\\b[${CODE_ALPHABET}]{4}-?[${CODE_ALPHABET}]{4}\\b`,
+);
+
+/** The code in what was typed or pasted. Phones copy a whole message, and not only its code. */
+export const codeIn = (text: string) =>
+  tidyCode(SPELLED_CODE.exec(text)?.[0] ?? text)
+    .replace(/[^A-Z\d]/g, '')
+    .slice(0, CODE_LENGTH);
+
 export const spellCode = (code: string) =>
   `${code.slice(0, 4)}-${code.slice(4)}`;
 

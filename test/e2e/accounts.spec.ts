@@ -118,7 +118,9 @@ test('a parent adds a child of another branch, and switches between the two', as
   );
   await app.press(/^More/);
   await app.press('Add a child');
-  await app.enter({ 'Invitation code': code });
+  await app.enter({
+    'Invitation code': `Hana Lee 님, 초대 코드 ${code}을(를) 입력해 주세요.`,
+  });
   await app.press('Link child');
   await app.press('Home');
   await app.shows('Seoyeon Kim', /Hillside branch/);

@@ -133,6 +133,19 @@ describe('redeeming', () => {
     expect(await verdictOf(redeem(second.code))).toBe('codeExpired');
   });
 
+  test('two teachers of one name each keep their code', async () => {
+    const invite = email =>
+      branch.call(branch.manager, 'inviteTeacher', { name: '김민지', email });
+    const codes = [
+      await invite('a@example.com'),
+      await invite('b@example.com'),
+    ];
+    expect(await verdictsOf(codes.map(({ code }) => redeem(code)))).toEqual([
+      'allowed',
+      'allowed',
+    ]);
+  });
+
   test("a parent adds a child of another branch, but not with a student's code", async () => {
     const parent = await branch.parentOf(student);
     const other = await openBranch({ now: branch.now });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { MINUTE } from '../../domain/common/calendar';
 import { closeDays } from '../../functions/src/attendance/close-days';
 import { openBranch, stored, storedWhere } from '../support/branch';
 import { verdictOf, withOwnDatabase } from '../support/database';
@@ -91,6 +92,50 @@ test('voiding the only session of a closed day makes it an absence', async () =>
   ).toEqual([]);
 });
 
+test('a later correction undoes an earlier one, and can reopen a session', async () => {
+  await branch.tap(student, 'in 08:50, out 10:20');
+  for (const wish of [
+    ['change', '08:50-'],
+    ['void'],
+    ['add', '09:50-'],
+    ['change', '08:55-'],
+  ]) {
+    branch.now += MINUTE;
+    await correct(...wish);
+  }
+  branch.now = seoul('21:00');
+  await branch.tap(student, 'out 20:55');
+  expect(await stat()).toMatchObject({
+    sessions: [{ minutes: 720 }],
+    attendance: 'onTime',
+    doubts: [],
+  });
+});
+
+test.each([
+  ['out 12:00, in 13:00, out 18:00', { studyMinutes: 490, needsLook: false }],
+  ['out 12:00, in 13:00', { studyMinutes: 730, needsLook: true }],
+  ['in 13:00, out 18:00', { studyMinutes: 190, needsLook: true }],
+])(
+  'after a session is shortened, a late "%s" is not swallowed',
+  async (taps, expected) => {
+    branch.now = seoul('23:00');
+    await branch.tap(student, 'in 08:50');
+    await correct('change', '08:50-12:00');
+    await branch.tap(student, taps);
+    expect(await stat()).toMatchObject(expected);
+  },
+);
+
+test('moving the entry of an open session does not settle its skipped exit', async () => {
+  await branch.tap(student, 'in 09:05, in 13:00');
+  await correct('change', '08:55-');
+  expect(await stat()).toMatchObject({
+    attendance: 'onTime',
+    doubts: [{ kind: 'noExit' }],
+  });
+});
+
 test('what cannot be true is refused', async () => {
   await branch.tap(student, 'in 08:50, out 10:20:40');
   for (const [reason, ...wish] of [
@@ -128,11 +173,19 @@ test('no minute counts twice, whatever mix of taps and corrections', async () =>
     fc.asyncProperty(fc.array(step, { minLength: 6 }), async steps => {
       student = await branch.enroll();
       for (const [kind, from, to] of steps) {
-        await verdictOf(
-          kind === 'in' || kind === 'out'
-            ? branch.tap(student, `${kind} ${from}`)
-            : correct(kind, `${from}-${to}`),
-        );
+        if (kind === 'in' || kind === 'out') {
+          await branch.tap(student, `${kind} ${from}`);
+        } else if (
+          (await verdictOf(correct(kind, `${from}-${to}`))) === 'allowed' &&
+          kind !== 'void'
+        ) {
+          expect((await stat()).sessions).toContainEqual(
+            expect.objectContaining({
+              inAt: seoul(from),
+              outAt: to ? seoul(to) : null,
+            }),
+          );
+        }
       }
       const times = ((await stat())?.sessions ?? []).flatMap(
         ({ inAt, outAt }) => [inAt, outAt ?? Number.MAX_VALUE],

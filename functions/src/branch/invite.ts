@@ -1,3 +1,4 @@
+import type { Contact } from '../../../domain/auth/model';
 import { contactFrom } from '../auth/contact';
 import {
   cancelInvitations,
@@ -31,7 +32,11 @@ async function invite(
     if (person.studentId) {
       await studentOf(caller, person.studentId, tx);
     }
-    cancelInvitations(tx, await list(earlier, tx));
+    // A child's parents have different names, but two teachers may share one.
+    const isSame = ({ email, phone }: Contact) =>
+      person.studentId !== null ||
+      (email === invitee.email && phone === invitee.phone);
+    cancelInvitations(tx, (await list(earlier, tx)).filter(isSame));
     return issueInvitation(tx, invitee, caller, now);
   });
   return sendInvitation(invitation, branch.name, providers);

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
-import { CODE_LENGTH, tidyCode } from '../../../domain/auth/credentials';
+import { CODE_LENGTH, codeIn } from '../../../domain/auth/credentials';
 import { fontFamily, radius, space, textSize, useColors } from '../../themes';
 import { Stack } from '../layout/Stack';
 import { Text } from '../texts/Text';
@@ -36,12 +36,11 @@ export function CodeField({
           autoCorrect: false,
           maxLength: 64,
           value,
-          onChangeText: typed =>
-            onChange(
-              tidyCode(typed)
-                .replace(/[^A-Z\d]/g, '')
-                .slice(0, CODE_LENGTH),
-            ),
+          onChangeText: typed => onChange(codeIn(typed)),
+          keyboardType: Platform.select({
+            ios: 'ascii-capable',
+            android: 'visible-password',
+          }),
         }}
         theme={{
           containerStyle: styles.boxes,

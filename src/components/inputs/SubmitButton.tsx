@@ -1,16 +1,23 @@
+import { useContext, useEffect } from 'react';
 import { PillButton, type PillButtonProps } from '../buttons/PillButton';
 import { Stack } from '../layout/Stack';
+import { UnsavedContext } from '../sheets/Sheet';
 import { Notice } from '../states/Notice';
 
 interface SubmitButtonProps extends Pick<
   PillButtonProps,
   'label' | 'kind' | 'disabled'
 > {
-  form: { submit(): void; busy: boolean; failure?: string };
+  form: { submit(): void; busy: boolean; unsaved: boolean; failure?: string };
 }
 
 /** A form's button, under whatever went wrong that is no single field's fault. */
 export function SubmitButton({ form, ...button }: SubmitButtonProps) {
+  const tellSheet = useContext(UnsavedContext);
+  useEffect(() => {
+    tellSheet(form.unsaved);
+    return () => tellSheet(false);
+  }, [tellSheet, form.unsaved]);
   return (
     <Stack gap="sm">
       {form.failure ? <Notice tone="danger" text={form.failure} /> : null}

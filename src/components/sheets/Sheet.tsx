@@ -1,28 +1,33 @@
-import type { ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../i18n';
 import { radius, space, useColors } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
+import { PillButton } from '../buttons/PillButton';
 import { Row } from '../layout/Stack';
+import { Notice } from '../states/Notice';
 import { Text } from '../texts/Text';
 
 export interface SheetProps {
   title: string;
   visible?: boolean;
-  /** Holds typed text, so a stray tap outside does not close it. */
-  holding?: boolean;
+
   onClose(): void;
   /** Called once it has left the screen, on iOS. */
   onGone?(): void;
   children: ReactNode;
 }
 
+/** A form in a sheet tells it whether closing would lose typing. */
+export const UnsavedContext = createContext<(unsaved: boolean) => void>(
+  () => {},
+);
+
 export function Sheet({
   title,
   visible = true,
-  holding,
   onClose,
   onGone,
   children,
@@ -30,6 +35,10 @@ export function Sheet({
   const { t } = useWords();
   const { scrim, page, line } = useColors();
   const { top, bottom } = useSafeAreaInsets();
+  const [unsaved, setUnsaved] = useState(false);
+  // The question is part of the sheet, because iOS shows no second modal over it.
+  const [asking, setAsking] = useState(false);
+  const close = () => (unsaved ? setAsking(true) : onClose());
   return (
     <Modal
       transparent
@@ -38,7 +47,7 @@ export function Sheet({
       animationType="fade"
       aria-label={title}
       visible={visible}
-      onRequestClose={onClose}
+      onRequestClose={close}
       onDismiss={onGone}
     >
       <KeyboardAvoidingView
@@ -51,8 +60,7 @@ export function Sheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          disabled={holding}
-          onPress={onClose}
+          onPress={close}
           style={StyleSheet.absoluteFill}
         />
         <View
@@ -62,8 +70,27 @@ export function Sheet({
             <Text role="heading" size="heading" weight="bold" fill>
               {title}
             </Text>
-            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+            <IconButton icon="x" label={t('common.close')} onPress={close} />
           </Row>
+          {asking && (
+            <View style={[styles.content, styles.question]}>
+              <Notice tone="warning" text={t('common.discardTitle')} />
+              <Row>
+                <PillButton
+                  compact
+                  kind="outlined"
+                  label={t('common.notNow')}
+                  onPress={() => setAsking(false)}
+                />
+                <PillButton
+                  compact
+                  kind="danger"
+                  label={t('common.discard')}
+                  onPress={onClose}
+                />
+              </Row>
+            </View>
+          )}
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -72,7 +99,7 @@ export function Sheet({
               { paddingBottom: bottom + space.lg },
             ]}
           >
-            {children}
+            <UnsavedContext value={setUnsaved}>{children}</UnsavedContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
@@ -96,5 +123,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingVertical: space.sm,
   },
+  question: { paddingBottom: space.md },
   content: { paddingHorizontal: space.lg, gap: space.md },
 });

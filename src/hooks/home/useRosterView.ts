@@ -16,7 +16,7 @@ export function useRosterView() {
   const roster = useRoster();
   const today = useToday();
   const frame = frameOf(useBranch(), today);
-  const now = useNow(at => at >= frame.closesAt);
+  const now = useNow(at => [at >= frame.opensAt, at >= frame.closesAt]);
   const [filter, setFilter] = useState<Whereabouts | null>(null);
   const [search, setSearch] = useState('');
   const whereIs = ({ live }: Student) =>
@@ -30,6 +30,8 @@ export function useRosterView() {
     filter,
     search,
     setSearch,
+    /** Nobody is absent on a closed day, or before opening. */
+    expected: !frame.closed && now >= frame.opensAt,
     toggleFilter: (where: Whereabouts) =>
       setFilter(where === filter ? null : where),
     counts: countBy(roster.data?.filter(due) ?? [], whereIs) as Partial<

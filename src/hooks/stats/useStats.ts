@@ -9,29 +9,30 @@ import {
   type IsoDate,
 } from '../../../domain/common/calendar';
 import { branchDaysFeed, studentDaysFeed } from '../../services';
-import { useBranch } from '../branch/useScope';
+import { useBranch, useScope } from '../branch/useScope';
 import { useSubject } from '../branch/useSubject';
 import { useNow } from '../common/useClock';
 import { useLive } from '../data/useLive';
 
-/** A date's week and the one before it. */
-export function fortnightOf(date: IsoDate): DateRange {
-  const { from, to } = weekRange(date);
-  return { from: addDays(from, -7), to };
-}
-
 export const useStudentDays = (dates: DateRange) =>
   useLive(studentDaysFeed(useSubject(), dates));
 
-/** A student's days around a date, and the time up to which an open session counts. */
+/** A student's days in a date's week and in the week before, and the time up to which an open session counts. */
 export function useStudentStats(date: IsoDate) {
-  const days = useStudentDays(fortnightOf(date));
+  const scope = useScope();
+  const week = useStudentDays(weekRange(date));
+  const lastWeek = useStudentDays(weekRange(addDays(date, -7))).data ?? [];
   const now = useNow(at =>
-    days.data
+    week.data
       ?.slice(-1)
       .map(day => [totalsUpTo(day, at).studyMinutes, lacksExit(day, at)]),
   );
-  return { ...days, now: days.staleSince ?? now };
+  return {
+    ...week,
+    lastWeek,
+    staleSince: week.staleSince ?? scope.staleSince,
+    now: week.staleSince ?? now,
+  };
 }
 
 export function useBranchStats(dates: DateRange) {

@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { weekRange } from '../../../domain/common/calendar';
 import { Icon, LinkCard, Row, ShortcutTile, TabHeader } from '../../components';
-import {
-  fortnightOf,
-  useAnnouncementNews,
-  useStudentDays,
-  useToday,
-} from '../../hooks';
+import { useAnnouncementNews, useStudentDays, useToday } from '../../hooks';
 import { useWords } from '../../i18n';
 import { StatusPage } from './StatusPage';
 
@@ -14,7 +10,7 @@ export function HomeScreen() {
   const { navigate } = useNavigation();
   const { latest, unread } = useAnnouncementNews();
   // Stats then opens at once, and offline too, before its first visit.
-  useStudentDays(fortnightOf(useToday()));
+  useStudentDays(weekRange(useToday()));
   return (
     <StatusPage Header={TabHeader}>
       <Row wrap>

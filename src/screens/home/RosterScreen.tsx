@@ -62,9 +62,11 @@ export function RosterScreen() {
             {COUNTED.map(([where, tone]) => (
               <CountTile
                 key={where}
-                label={t(`roster.counts.${where}`)}
+                label={t(
+                  `roster.counts.${where === 'notArrived' && !view.expected ? 'notDue' : where}`,
+                )}
                 count={view.counts[where] ?? 0}
-                tone={tone}
+                tone={tone === 'danger' && !view.expected ? 'muted' : tone}
                 checked={view.filter === where}
                 onPress={() => view.toggleFilter(where)}
               />

@@ -56,7 +56,9 @@ export function CorrectionForm({ wish, onBack, onDone }: CorrectionFormProps) {
         kind={wish.kind === 'void' ? 'danger' : 'filled'}
         label={t(wish.kind === 'void' ? 'corrections.void' : 'common.save')}
       />
-      <LinkButton label={t('common.back')} onPress={onBack} />
+      {!form.unsaved && (
+        <LinkButton label={t('common.back')} onPress={onBack} />
+      )}
     </>
   );
 }

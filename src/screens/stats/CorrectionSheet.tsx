@@ -43,7 +43,7 @@ export function CorrectionSheet({ day, onClose }: CorrectionSheetProps) {
   return (
     <Sheet
       title={dotted(day.studentName, date(day.date))}
-      holding={wish !== null}
+
       onClose={onClose}
     >
       {wish ? (

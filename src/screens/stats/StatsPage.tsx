@@ -51,6 +51,7 @@ export function StatsPage({
                 <WeekStats
                   dates={period.dates}
                   days={days}
+                  lastWeek={stats.lastWeek}
                   now={stats.now}
                   onOpenDay={openDay}
                 />
@@ -60,7 +61,7 @@ export function StatsPage({
           <AttendanceCalendar
             key={monthOf(period.date)}
             period={period}
-            known={stats.data ?? []}
+            known={[...stats.lastWeek, ...(stats.data ?? [])]}
             onOpenDay={openDay}
           />
         </>

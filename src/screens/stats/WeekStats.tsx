@@ -1,21 +1,17 @@
-import { partition } from 'es-toolkit';
 import type { DailyStat, Totals } from '../../../domain/attendance/model';
 import { lacksExit } from '../../../domain/attendance/presence';
 import {
   changeFromLastWeek,
   sumTotals,
 } from '../../../domain/attendance/stats';
-import { gapsBetween, totalsUpTo } from '../../../domain/attendance/totals';
+import { totalsUpTo } from '../../../domain/attendance/totals';
 import {
   datesIn,
-  isWithin,
   type DateRange,
   type IsoDate,
 } from '../../../domain/common/calendar';
 import {
-  ATTENDANCE_TONE,
   Card,
-  DayCard,
   Figure,
   MinutesChart,
   PercentChart,
@@ -23,26 +19,29 @@ import {
   Tag,
   Text,
 } from '../../components';
-import { useBranch, useToday } from '../../hooks';
+import { useToday } from '../../hooks';
 import { useWords } from '../../i18n';
 import { EngagementCard } from './EngagementCard';
+import { WeekDayCard } from './WeekDayCard';
 
 interface WeekStatsProps {
   dates: DateRange;
-  /** This week's and last week's. */
   days: DailyStat[];
+  lastWeek: DailyStat[];
   now: number;
   onOpenDay(date: IsoDate): void;
 }
 
-export function WeekStats({ dates, days, now, onOpenDay }: WeekStatsProps) {
-  const { t, date, duration, timeSpan } = useWords();
-  const { timezone } = useBranch();
+export function WeekStats({
+  dates,
+  days,
+  lastWeek,
+  now,
+  onOpenDay,
+}: WeekStatsProps) {
+  const { t, date, duration } = useWords();
   const underWay = useToday() <= dates.to;
-  const [week, lastWeek] = partition(
-    days.map(day => ({ ...day, ...totalsUpTo(day, now) })),
-    day => isWithin(day.date, dates),
-  );
+  const week = days.map(day => ({ ...day, ...totalsUpTo(day, now) }));
   const totals = sumTotals(week);
   const change = changeFromLastWeek(week, lastWeek, now);
   const attended = week.filter(({ sessions }) => sessions.length > 0);
@@ -86,28 +85,14 @@ export function WeekStats({ dates, days, now, onOpenDay }: WeekStatsProps) {
           points={points('engagement', percent => `${percent}%`)}
         />
       </EngagementCard>
-      {attended.map(day => {
-        const times = gapsBetween(day.sessions)
-          .map(({ from, to }) => timeSpan(from, to, timezone))
-          .join(', ');
-        return (
-          <DayCard
-            key={day.id}
-            date={day.date}
-            title={duration(day.studyMinutes)}
-            detail={times ? t('stats.outAt', { times }) : t('stats.neverOut')}
-            tag={
-              lacksExit(day, now)
-                ? { label: t('attendance.noExit'), tone: 'warning' }
-                : {
-                    label: t(`attendance.${day.attendance!}`),
-                    tone: ATTENDANCE_TONE[day.attendance!],
-                  }
-            }
-            onPress={() => onOpenDay(day.date)}
-          />
-        );
-      })}
+      {days.map(day => (
+        <WeekDayCard
+          key={day.id}
+          day={day}
+          now={now}
+          onPress={() => onOpenDay(day.date)}
+        />
+      ))}
     </>
   );
 }
