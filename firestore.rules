@@ -124,6 +124,14 @@ service cloud.firestore {
       allow read: if maySeeStudentRecord();
     }
 
+    match /mealMenus/{menuId} {
+      allow read: if belongsTo(resource.data.branchId);
+    }
+
+    match /mealOrders/{orderId} {
+      allow read: if maySeeStudentRecord();
+    }
+
     match /announcements/{announcementId} {
       function hasAttachment(files, index) {
         return files.size() <= index || isAttachment(files[index]);

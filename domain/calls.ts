@@ -4,6 +4,7 @@ import { attendanceCalls } from './attendance/calls';
 import { authCalls } from './auth/calls';
 import { branchCalls } from './branch/calls';
 import { chatCalls } from './chat/calls';
+import { mealCalls } from './meals/calls';
 
 /** Every callable function: who may call it, what it takes and what it gives. */
 export const calls = {
@@ -12,6 +13,7 @@ export const calls = {
   ...attendanceCalls,
   ...announcementCalls,
   ...chatCalls,
+  ...mealCalls,
 };
 
 export type Calls = typeof calls;

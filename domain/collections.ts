@@ -13,6 +13,8 @@ import type {
 } from './auth/model';
 import type { Badge, Branch, Seat, Student, Terminal } from './branch/model';
 import type { ChatRoom, Message, ReadMark } from './chat/model';
+import type { Chore } from './common/chore';
+import type { MealMenu, MealOrder, PaymentEvent } from './meals/model';
 import type { DeviceToken, NotificationPref } from './push/model';
 
 /** Every Firestore collection, with the type of its documents. */
@@ -37,6 +39,10 @@ export interface Collections {
   readMarks: ReadMark;
   deviceTokens: DeviceToken;
   notificationPrefs: NotificationPref;
+  mealMenus: MealMenu;
+  mealOrders: MealOrder;
+  paymentEvents: PaymentEvent;
+  chores: Chore;
 }
 
 export type CollectionName = keyof Collections;

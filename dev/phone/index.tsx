@@ -17,6 +17,13 @@ const desk = `http://${host}:${PORTS.desk}`;
 const vendors = { push: localPush(desk), media: phoneMedia(desk) };
 showPushes(vendors.push, phone.notifications);
 
-const Seatglow = () => <App device={phone} vendors={vendors} />;
+// The stand-in gateway gives its address as this machine knows it.
+const device = {
+  ...phone,
+  openPaymentWindow: (url: string) =>
+    phone.openPaymentWindow(url.replace(HOST, host)),
+};
+
+const Seatglow = () => <App device={device} vendors={vendors} />;
 
 AppRegistry.registerComponent(name, () => Seatglow);

@@ -6,6 +6,7 @@ import { callAs, contextAt, join } from '../functions/in-process';
 import { seedAttendance } from './attendance';
 import { seedBranch, type SampleBranch } from './branches';
 import { seedConversations } from './conversations';
+import { seedMenus } from './meals';
 import { SAMPLE_PASSWORD as password, studentName } from './people';
 
 /** Two branches with four weeks behind them, made by the real server code. */
@@ -75,7 +76,10 @@ export async function seed(now: number) {
   await callAs(parentId, 'addChild', await inviteParent(hillside), then);
 
   await Promise.all(
-    [riverside, hillside].map(branch => seedAttendance(branch, now)),
+    [riverside, hillside].flatMap(branch => [
+      seedAttendance(branch, now),
+      seedMenus(branch, now),
+    ]),
   );
   await closeDays(contextAt(now));
   await seedConversations(riverside, parentId, now);

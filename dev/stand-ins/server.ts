@@ -3,6 +3,8 @@ import express from 'express';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { HOST } from '../addresses';
+import { createGateway } from './gateway';
+import { gatewayRoutes } from './gateway-routes';
 import { createMailbox } from './mailbox';
 import { createMediaHub } from './media-hub';
 import { createPushHub } from './push-hub';
@@ -10,6 +12,7 @@ import { createPushHub } from './push-hub';
 /** One server holds what the stand-ins share between processes and devices. */
 export async function startStandIns(port: number) {
   const mailbox = createMailbox();
+  const gateway = createGateway();
   const push = createPushHub();
   const media = createMediaHub();
   /** Path prefixes that answer 503, as a vendor's outage would. */
@@ -23,6 +26,7 @@ export async function startStandIns(port: number) {
         : next(),
     )
     .use('/mailbox', mailbox.routes)
+    .use('/gateway', gatewayRoutes(gateway))
     .use('/push', push.routes)
     .use('/media', media.routes);
 
@@ -35,6 +39,7 @@ export async function startStandIns(port: number) {
     mailbox,
     push,
     media,
+    gateway,
     stop() {
       server.close();
       server.closeAllConnections();

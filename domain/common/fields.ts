@@ -10,6 +10,7 @@ export type Problem =
   | 'hours'
   | 'login'
   | 'phone'
+  | 'price'
   | 'time'
   | 'timezone';
 

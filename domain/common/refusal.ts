@@ -38,6 +38,17 @@ export const REFUSALS = {
   cameraDenied: 'permission-denied',
   photosDenied: 'permission-denied',
   photoAsFile: 'invalid-argument',
+  pastDate: 'failed-precondition',
+  closedThen: 'failed-precondition',
+  deadlineAfterMeal: 'invalid-argument',
+  deadlineInPast: 'invalid-argument',
+  noMenu: 'failed-precondition',
+  deadlinePassed: 'failed-precondition',
+  priceChanged: 'failed-precondition',
+  alreadyOrdered: 'already-exists',
+  paymentUnderWay: 'already-exists',
+  paymentsNotSetUp: 'failed-precondition',
+  gatewayDown: 'unavailable',
 } as const;
 
 export type Reason = keyof typeof REFUSALS;

@@ -23,6 +23,7 @@ import { logFailure } from './common/failures';
 import type { Endpoint } from './common/http';
 import type { Change } from './common/trigger';
 import { jobs } from './jobs';
+import { answerGateway } from './meals/webhook';
 import { triggers } from './triggers';
 
 // Google's front end appends the address that it saw; earlier entries are the caller's own words.
@@ -110,5 +111,6 @@ export function defineFunctions(providers: Providers) {
       ]),
     ),
     terminalEvents: endpoint('terminalEvents', answerTerminal),
+    paymentWebhook: endpoint('paymentWebhook', answerGateway),
   };
 }

@@ -8,6 +8,9 @@ import { inviteParent, inviteTeacher } from './branch/invite';
 import { addTerminal } from './branch/terminals';
 import { openRoom } from './chat/open-room';
 import type { Handler } from './common/context';
+import { abandonOrder, cancelMeal, refundMeal } from './meals/cancel';
+import { saveMenu, withdrawMenu } from './meals/menus';
+import { orderMeals } from './meals/place-order';
 
 export const handlers: { [N in CallName]: Handler<N> } = {
   redeemInvitation,
@@ -21,4 +24,10 @@ export const handlers: { [N in CallName]: Handler<N> } = {
   dismissHeldEvents,
   takeDownAnnouncement,
   openRoom,
+  saveMenu,
+  withdrawMenu,
+  orderMeals,
+  abandonOrder,
+  cancelMeal,
+  refundMeal,
 };

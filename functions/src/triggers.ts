@@ -7,6 +7,7 @@ import {
   followReadMark,
 } from './chat/follow-chat';
 import type { Trigger } from './common/trigger';
+import { pushOrderChange } from './meals/push-order';
 import { claimToken } from './push/tokens';
 
 /** What follows a write, by collection. */
@@ -17,4 +18,5 @@ export const triggers = {
   readMarks: followReadMark,
   users: followMember,
   deviceTokens: claimToken,
+  mealOrders: pushOrderChange,
 } satisfies { [N in CollectionName]?: Trigger<N> };

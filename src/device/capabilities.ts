@@ -68,6 +68,8 @@ export interface Device {
   hideSplash(): void;
   reportCrash(error: unknown): void;
   openSystemSettings(): Promise<void>;
+  /** Resolves once the window is open or has closed. How it ended is for the order to say. */
+  openPaymentWindow(url: string): Promise<void>;
   pickers: Pickers;
   keptFiles: KeptFiles;
   documents: Documents;

@@ -11,6 +11,7 @@ import {
 } from '../../domain/common/calendar';
 import type { Language } from '../../domain/common/fields';
 import { Refusal } from '../../domain/common/refusal';
+import { moneyText } from '../../domain/meals/money';
 import { MEGABYTE } from '../../domain/media/attachments';
 import type en from './locales/en.json';
 
@@ -49,6 +50,8 @@ function wordsFor(t: TFunction, language: Language) {
             minutes: String(minutes % 60).padStart(2, '0'),
           }),
 
+    money: (amount: number, currency: string) =>
+      moneyText(amount, currency, language),
     fileSize: (bytes: number) =>
       bytes < MEGABYTE
         ? `${Math.ceil(bytes / 1024)} KB`

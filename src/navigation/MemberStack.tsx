@@ -30,6 +30,12 @@ const memberScreens = (
       component={screens.ChatRoomScreen}
       getId={byRecord}
     />
+    <Screen name="MealOrders" component={screens.MealOrdersScreen} />
+    <Screen
+      name="MealOrder"
+      component={screens.MealOrderScreen}
+      getId={byRecord}
+    />
     <Screen name="File" component={screens.FileScreen} />
     <Screen name="Notifications" component={screens.NotificationsScreen} />
   </>
@@ -44,6 +50,8 @@ const teacherScreens = (
     <Screen name="EnrollStudent" component={screens.EnrollStudentScreen} />
     <Screen name="StudentHome" component={screens.StudentHomeScreen} />
     <Screen name="StudentStats" component={screens.StudentStatsScreen} />
+    <Screen name="HeadCount" component={screens.HeadCountScreen} />
+    <Screen name="EditMenu" component={screens.EditMenuScreen} />
     <Screen name="Review" component={screens.ReviewScreen} />
     <Screen name="Invite" component={screens.InviteScreen} />
     <Screen name="IssuedCode" component={screens.IssuedCodeScreen} />

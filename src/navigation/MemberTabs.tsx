@@ -3,6 +3,8 @@ import {
   BranchStatsScreen,
   ChatsScreen,
   HomeScreen,
+  KitchenScreen,
+  MealsScreen,
   MoreScreen,
   RosterScreen,
   StatsScreen,
@@ -32,6 +34,12 @@ export function MemberTabs() {
           icon: 'message-circle',
           component: ChatsScreen,
           unread: useUnreadMessages(),
+        },
+        {
+          name: 'Meals',
+          position: 'RIGHT',
+          icon: 'utensils',
+          component: teaches ? KitchenScreen : MealsScreen,
         },
         {
           name: 'More',

@@ -10,7 +10,7 @@ export function PushRouter() {
     if (screen === 'Home') {
       selectStudent(id);
       navigate('Tabs', { screen }, { pop: true });
-    } else if (screen === 'Announcement' || screen === 'ChatRoom') {
+    } else if (screen !== 'Mentoring') {
       navigate(screen, { id });
     }
   });

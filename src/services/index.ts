@@ -8,6 +8,7 @@ export * from './firebase/feed-service';
 export * from './firebase/network-service';
 export * from './firebase/start-service';
 export * from './firebase/write-service';
+export * from './meals/meal-service';
 export * from './media/media-store';
 export * from './push/device-token-service';
 export * from './push/incoming-service';

@@ -10,6 +10,7 @@ export type TabRoutes = {
   Home: undefined;
   Stats: undefined;
   Chat: undefined;
+  Meals: undefined;
   More: undefined;
 };
 
@@ -32,6 +33,10 @@ export type Routes = {
   ChatRoom: { id: string };
   File: { file: Attachment | LocalFile };
   Notifications: undefined;
+  MealOrders: undefined;
+  MealOrder: { id: string };
+  HeadCount: { date: IsoDate };
+  EditMenu: { date: IsoDate };
   EnrollStudent: undefined;
   /** A parent of the student, or with no student a teacher. */
   Invite: { student?: Person };

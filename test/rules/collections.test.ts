@@ -56,6 +56,14 @@ const TABLE = {
   readMarks: ['one', { userId: 'self' }, []],
   deviceTokens: ['one', { userId: 'self' }, []],
   notificationPrefs: ['self', {}, ['self']],
+  mealMenus: ['one', OF_BRANCH, BRANCH],
+  mealOrders: [
+    'one',
+    { ...OF_STUDENT, payerId: 'linkedParent', status: 'paid' },
+    FAMILY_AND_STAFF,
+  ],
+  paymentEvents: ['one', OF_STUDENT, []],
+  chores: ['one', OF_STUDENT, []],
   unheardOf: ['one', OF_STUDENT, []],
 };
 

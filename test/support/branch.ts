@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { callAs, contextAt, join } from '../../dev/functions/in-process';
-import { calendarDateAt, instantAt } from '../../domain/common/calendar';
+import {
+  addDays,
+  calendarDateAt,
+  instantAt,
+} from '../../domain/common/calendar';
 import { answerTerminal } from '../../functions/src/attendance/terminal-endpoint';
 import { createBranch } from '../../functions/src/branch/create-branch';
 import { collection, doc, list, read } from '../../functions/src/common/store';
@@ -73,6 +77,22 @@ export async function openBranch({ now, providers, ...settings } = {}) {
   };
   branch.teacher = async (name = 'Jiho Park') =>
     branch.join(await branch.call(branch.manager, 'inviteTeacher', { name }));
+
+  /** A menu whose orders close at 18:00 the day before. */
+  branch.menu = (date, rest) =>
+    branch.call(branch.manager, 'saveMenu', {
+      date,
+      items: 'Bulgogi, rice',
+      price: 5000,
+      deadlineDate: addDays(date, -1),
+      deadlineTime: '18:00',
+      ...rest,
+    });
+  branch.order = (payer, student, dates, price = 5000) =>
+    branch.call(payer, 'orderMeals', {
+      studentId: student.id,
+      meals: dates.map(date => ({ date, price })),
+    });
 
   /** "in 08:50, out 2027-03-09 00:40" as a terminal would send it. */
   branch.events = ({ badge }, text, date) =>

@@ -13,6 +13,9 @@ export const browser: Device = {
   hideSplash() {},
   reportCrash: console.error,
   openSystemSettings: allowNotifications,
+  async openPaymentWindow(url) {
+    window.open(url, '_blank', 'width=420,height=640');
+  },
   pickers,
   keptFiles,
   documents,

@@ -7,6 +7,7 @@ import type {
 } from '../../../domain/calls';
 import type { PushSender } from '../../../domain/push/push-service';
 import type { MailService, SmsService } from '../auth/messengers';
+import type { PaymentGateway } from '../meals/payment-gateway';
 import type { MediaEraser } from '../media/media-eraser';
 
 /** What an entry hands in. A provider that is left out is simply absent. */
@@ -15,6 +16,7 @@ export interface Providers {
   identity: { origin: string; apiKey(): string };
   mail?: MailService;
   sms?: SmsService;
+  gateway?: PaymentGateway;
   push?: PushSender;
   media?: MediaEraser;
 }

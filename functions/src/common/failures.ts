@@ -40,3 +40,15 @@ export async function eachDespiteFailures<T>(
   await Promise.all(Array.from({ length: AT_ONCE }, worker));
   return failed;
 }
+
+/** Works through every item, and then throws if any failed, so that the whole is tried again. */
+export async function eachOrFail<T>(
+  task: string,
+  items: T[],
+  work: (item: T) => Promise<unknown>,
+) {
+  const failed = await eachDespiteFailures(task, items, work);
+  if (failed.length > 0) {
+    throw new Error(`${task}: ${failed.length} failed`);
+  }
+}

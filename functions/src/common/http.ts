@@ -4,7 +4,7 @@ import type { Context } from './context';
 export interface PostRequest {
   headers: IncomingHttpHeaders;
   body: unknown;
-  rawBody: Buffer;
+  rawBody?: Buffer;
 }
 
 export type Endpoint = (

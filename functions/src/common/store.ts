@@ -87,6 +87,10 @@ export async function list<T>(query: Query<T>, tx?: Transaction) {
   return docs.map(snapshot => snapshot.data());
 }
 
+/** What a job has to do by now. With nothing due, it costs one read. */
+export const listDue = <N extends CollectionName>(name: N, now: number) =>
+  list(collection(name).where('dueAt', '<=', new Date(now)));
+
 /** An `in` query with any number of values. */
 export async function listWhereIn<T>(
   query: Query<T>,

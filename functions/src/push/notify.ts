@@ -4,7 +4,7 @@ import {
   type PushTarget,
 } from '../../../domain/push/model';
 import type { Providers } from '../common/context';
-import { eachDespiteFailures } from '../common/failures';
+import { eachOrFail } from '../common/failures';
 import { idFrom } from '../common/ids';
 import { collection, doc, listWhereIn, readById } from '../common/store';
 import { pushWords, type PushWords } from './words';
@@ -44,7 +44,7 @@ export async function notify(
     'notificationPrefs',
     devices.map(({ userId }) => userId),
   );
-  const failed = await eachDespiteFailures(
+  await eachOrFail(
     'Sending a push',
     devices
       .filter(({ userId }) => prefs.get(userId)?.[category] ?? true)
@@ -63,7 +63,4 @@ export async function notify(
       }
     },
   );
-  if (failed.length > 0) {
-    throw new Error(`${failed.length} pushes were not sent`);
-  }
 }

@@ -37,6 +37,7 @@ import Search from 'lucide-react-native/icons/search';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Share2 from 'lucide-react-native/icons/share-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -83,6 +84,7 @@ export const glyphs = {
   'send-horizontal': SendHorizontal,
   'share-2': Share2,
   'triangle-alert': TriangleAlert,
+  'undo-2': Undo2,
   user: User,
   'user-plus': UserPlus,
   users: Users,

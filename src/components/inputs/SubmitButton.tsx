@@ -4,11 +4,18 @@ import { Stack } from '../layout/Stack';
 import { UnsavedContext } from '../sheets/Sheet';
 import { Notice } from '../states/Notice';
 
+export interface SubmittedForm {
+  submit(): void;
+  busy: boolean;
+  unsaved: boolean;
+  failure?: string;
+}
+
 interface SubmitButtonProps extends Pick<
   PillButtonProps,
   'label' | 'kind' | 'disabled'
 > {
-  form: { submit(): void; busy: boolean; unsaved: boolean; failure?: string };
+  form: SubmittedForm;
 }
 
 /** A form's button, under whatever went wrong that is no single field's fault. */

@@ -8,6 +8,7 @@ import { documents } from './documents';
 import { keptFiles } from './kept-files';
 import { keyStore } from './key-store';
 import { notifications } from './notifications';
+import { openPaymentWindow } from './payment-window';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
 
@@ -18,6 +19,7 @@ export const phone: Device = {
   hideSplash: () => BootSplash.hide({ fade: true }),
   reportCrash,
   openSystemSettings: () => openSettings(),
+  openPaymentWindow,
   pickers,
   keptFiles,
   documents,

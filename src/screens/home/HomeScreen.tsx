@@ -3,6 +3,7 @@ import { weekRange } from '../../../domain/common/calendar';
 import { Icon, LinkCard, Row, ShortcutTile, TabHeader } from '../../components';
 import { useAnnouncementNews, useStudentDays, useToday } from '../../hooks';
 import { useWords } from '../../i18n';
+import { PendingOrders } from '../meals/PendingOrders';
 import { StatusPage } from './StatusPage';
 
 export function HomeScreen() {
@@ -20,7 +21,13 @@ export function HomeScreen() {
           unread={unread}
           onPress={() => navigate('Announcements')}
         />
+        <ShortcutTile
+          icon="utensils"
+          label={t('meals.orders')}
+          onPress={() => navigate('MealOrders')}
+        />
       </Row>
+      <PendingOrders />
       {latest && (
         <LinkCard
           caption={t('announcements.latest')}

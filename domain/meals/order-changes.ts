@@ -1,0 +1,164 @@
+import { intersection, partition, pick, sumBy } from 'es-toolkit';
+import { MINUTE, type IsoDate } from '../common/calendar';
+import {
+  totalPrice,
+  type Cancellation,
+  type GatewayEvent,
+  type MealOrder,
+  type OrderStatus,
+} from './model';
+
+/** How long a payer has to pay, and then how long a late webhook has to come. */
+export const PAYMENT_WINDOW = 30 * MINUTE;
+
+export type OrderChange =
+  | { kind: 'checkoutOpened'; paymentRef: string; checkoutUrl: string }
+  | { kind: 'webhook'; event: GatewayEvent }
+  /** The checkout has been closed, and had taken this much; null if the gateway could not be reached. */
+  | { kind: 'checkoutClosed'; chargedAmount: number | null }
+  | { kind: 'abandoned' }
+  | { kind: 'mealsCancelled'; dates: IsoDate[]; cancellation: Cancellation }
+  | { kind: 'refunded'; refundId: string | null };
+
+const unlessEnded = ({ status }: MealOrder, next: OrderStatus) =>
+  status === 'pending' ? next : status;
+
+function afterWebhook(
+  order: MealOrder,
+  { type, amount, currency, refundId }: GatewayEvent,
+  now: number,
+): Partial<MealOrder> {
+  if (type === 'refunded') {
+    return effectOf(order, { kind: type, refundId }, now);
+  }
+  if (type !== 'paid') {
+    // Once the gateway has said that it holds the money, a failure is an older attempt's.
+    return order.checkout === 'open'
+      ? { status: unlessEnded(order, type) }
+      : {};
+  }
+  return amount === order.amount && currency === order.currency
+    ? {
+        status: unlessEnded(order, 'paid'),
+        chargedAmount: amount,
+        checkout: 'over',
+      }
+    : {};
+}
+
+function afterClosing(
+  order: MealOrder,
+  chargedAmount: number | null,
+  now: number,
+): Partial<MealOrder> {
+  if (!needsClosing(order, now)) {
+    return {};
+  }
+  if (
+    chargedAmount &&
+    order.status === 'pending' &&
+    order.checkout === 'open'
+  ) {
+    return { checkout: 'unconfirmed', expiresAt: now + PAYMENT_WINDOW };
+  }
+  return {
+    status: unlessEnded(order, 'cancelled'),
+    ...(chargedAmount !== null && { chargedAmount, checkout: 'over' }),
+  };
+}
+
+function effectOf(
+  order: MealOrder,
+  change: OrderChange,
+  now: number,
+): Partial<MealOrder> {
+  switch (change.kind) {
+    case 'checkoutOpened':
+      // An order that was cancelled meanwhile now has a checkout to close.
+      return {
+        ...pick(change, ['paymentRef', 'checkoutUrl']),
+        ...(order.status === 'cancelled' && { checkout: 'open' }),
+      };
+    case 'webhook':
+      return afterWebhook(order, change.event, now);
+    case 'checkoutClosed':
+      return afterClosing(order, change.chargedAmount, now);
+    case 'abandoned':
+      return order.checkout === 'open'
+        ? { expiresAt: Math.min(now, order.expiresAt) }
+        : {};
+    case 'mealsCancelled': {
+      const dates = intersection(change.dates, order.heldDates);
+      return dates.length === 0
+        ? {}
+        : {
+            ...effectOf(order, { kind: 'abandoned' }, now),
+            lines: order.lines.map(line =>
+              dates.includes(line.date)
+                ? { ...line, cancelled: change.cancellation }
+                : line,
+            ),
+          };
+    }
+    case 'refunded':
+      return {
+        refunds: order.refunds.map(refund =>
+          refund.id === change.refundId
+            ? { ...refund, refundedAt: refund.refundedAt ?? now }
+            : refund,
+        ),
+      };
+  }
+}
+
+export const needsClosing = (order: MealOrder, now: number) =>
+  order.checkout !== 'over' &&
+  (order.status !== 'pending' || now >= order.expiresAt);
+
+/** Whatever was charged beyond the meals that are kept is owed back. This is the only source of refunds. */
+function balanced(order: MealOrder, now: number): MealOrder {
+  const { status, chargedAmount } = order;
+  const kept =
+    status === 'pending' || status === 'paid'
+      ? order.lines.filter(line => !line.cancelled)
+      : [];
+  const excess =
+    chargedAmount -
+    totalPrice(kept) -
+    sumBy(order.refunds, ({ amount }) => amount);
+  const refunds =
+    excess > 0
+      ? [
+          ...order.refunds,
+          {
+            id: `${order.id}-${order.refunds.length + 1}`,
+            amount: excess,
+            refundedAt: null,
+          },
+        ]
+      : order.refunds;
+  const [made, owed] = partition(
+    refunds,
+    ({ refundedAt }) => refundedAt !== null,
+  );
+  const refundedAmount = sumBy(made, ({ amount }) => amount);
+  const unfinished = order.checkout !== 'over' || owed.length > 0;
+  return {
+    ...order,
+    refunds,
+    refundedAmount,
+    heldDates: kept.map(({ date }) => date),
+    status:
+      chargedAmount > 0 && refundedAmount === chargedAmount
+        ? 'refunded'
+        : status,
+    dueAt: status === 'pending' ? order.expiresAt : unfinished ? now : null,
+  };
+}
+
+/** Every change to an order. Only a webhook leads to `paid`, and a change made twice counts once. */
+export const changedOrder = (
+  order: MealOrder,
+  change: OrderChange,
+  now: number,
+) => balanced({ ...order, ...effectOf(order, change, now) }, now);

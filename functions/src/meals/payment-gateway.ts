@@ -1,0 +1,29 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { GatewayEvent } from '../../../domain/meals/model';
+
+/** A payment vendor. It knows a payment by our order's id, and every amount is in minor units. */
+export interface PaymentGateway {
+  createCheckout(checkout: {
+    orderId: string;
+    amount: number;
+    currency: string;
+    returnUrl: string;
+  }): Promise<{ paymentRef: string; checkoutUrl: string }>;
+  /** Null for a webhook that the vendor did not sign. */
+  verifyWebhook(
+    rawBody: Buffer,
+    headers: IncomingHttpHeaders,
+  ): Promise<GatewayEvent | null>;
+  /** Both are 0 for an order that it does not know. */
+  lookUp(
+    orderId: string,
+  ): Promise<{ chargedAmount: number; refundedAmount: number }>;
+  /** Afterwards the checkout takes no money. Also resolves for one that is paid, closed or unknown. */
+  closeCheckout(orderId: string): Promise<void>;
+  /** Resolves once the refund is made. The same `refundId` again returns nothing more. */
+  refund(refund: {
+    orderId: string;
+    refundId: string;
+    amount: number;
+  }): Promise<void>;
+}

@@ -1,0 +1,16 @@
+import { Linking } from 'react-native';
+import InAppBrowser from 'react-native-inappbrowser-reborn';
+import { PAYMENT_RETURN_URL } from '../../../domain/meals/model';
+
+export async function openPaymentWindow(url: string) {
+  try {
+    await InAppBrowser.openAuth(url, PAYMENT_RETURN_URL, {
+      ephemeralWebSession: true,
+      forceCloseOnRedirection: false,
+      showInRecents: true,
+    });
+  } catch {
+    // Some phones have no in-app browser. The order is followed in Firestore, so the system's serves too.
+    await Linking.openURL(url);
+  }
+}
