@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { sortBy } from 'es-toolkit';
 import { Router, urlencoded } from 'express';
 import { whereaboutsOf } from '../../domain/attendance/presence';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { json, Router, urlencoded } from 'express';
 import { moneyText } from '../../domain/meals/money';
 import { createGateway } from './gateway';
