@@ -97,7 +97,7 @@ service cloud.firestore {
     }
 
     match /branches/{branchId} {
-      allow get: if belongsTo(branchId);
+      allow get: if belongsTo(branchId) || (isMember() && branchId in me().formerBranchIds);
     }
 
     match /students/{studentId} {
@@ -121,6 +121,10 @@ service cloud.firestore {
     }
 
     match /dailyStats/{statId} {
+      allow read: if maySeeStudentRecord();
+    }
+
+    match /sessionRequests/{requestId} {
       allow read: if maySeeStudentRecord();
     }
 

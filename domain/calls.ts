@@ -5,6 +5,7 @@ import { authCalls } from './auth/calls';
 import { branchCalls } from './branch/calls';
 import { chatCalls } from './chat/calls';
 import { mealCalls } from './meals/calls';
+import { mentoringCalls } from './mentoring/calls';
 
 /** Every callable function: who may call it, what it takes and what it gives. */
 export const calls = {
@@ -14,6 +15,7 @@ export const calls = {
   ...announcementCalls,
   ...chatCalls,
   ...mealCalls,
+  ...mentoringCalls,
 };
 
 export type Calls = typeof calls;

@@ -9,12 +9,14 @@ import type {
   Invitation,
   Login,
   ParentLink,
+  ResetCode,
   User,
 } from './auth/model';
 import type { Badge, Branch, Seat, Student, Terminal } from './branch/model';
 import type { ChatRoom, Message, ReadMark } from './chat/model';
 import type { Chore } from './common/chore';
 import type { MealMenu, MealOrder, PaymentEvent } from './meals/model';
+import type { SessionRequest } from './mentoring/model';
 import type { DeviceToken, NotificationPref } from './push/model';
 
 /** Every Firestore collection, with the type of its documents. */
@@ -42,6 +44,8 @@ export interface Collections {
   mealMenus: MealMenu;
   mealOrders: MealOrder;
   paymentEvents: PaymentEvent;
+  sessionRequests: SessionRequest;
+  resetCodes: ResetCode;
   chores: Chore;
 }
 

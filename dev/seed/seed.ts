@@ -7,6 +7,7 @@ import { seedAttendance } from './attendance';
 import { seedBranch, type SampleBranch } from './branches';
 import { seedConversations } from './conversations';
 import { seedMenus } from './meals';
+import { seedMentoring } from './mentoring';
 import { SAMPLE_PASSWORD as password, studentName } from './people';
 
 /** Two branches with four weeks behind them, made by the real server code. */
@@ -82,6 +83,7 @@ export async function seed(now: number) {
     ]),
   );
   await closeDays(contextAt(now));
+  await seedMentoring(riverside, now);
   await seedConversations(riverside, parentId, now);
   return { branchId: riverside.branchId, terminalKey: riverside.key };
 }

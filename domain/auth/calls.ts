@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { CallSpecs } from '../common/call';
+import { contactFields, documentId } from '../common/fields';
 import {
   invitationCode,
   newLogin,
@@ -7,6 +8,7 @@ import {
   typedLogin,
   typedPassword,
 } from './credentials';
+import type { IssuedCode } from './model';
 
 const customToken = z.custom<{ token: string }>();
 
@@ -29,5 +31,30 @@ export const authCalls = {
     who: 'parent',
     input: z.object({ code: invitationCode }),
     output: z.custom<{ studentId: string }>(),
+  },
+  sendResetCode: { who: 'anyone', input: z.object({ login: typedLogin }) },
+  redeemResetCode: {
+    who: 'anyone',
+    input: z.object({ login: typedLogin, code: invitationCode, newPassword }),
+    output: customToken,
+  },
+  issueResetCode: {
+    who: 'manager',
+    input: z.object({ studentId: documentId }),
+    output: z.custom<IssuedCode & { login: string }>(),
+  },
+  replacePassword: {
+    who: 'member',
+    input: z.object({ password: typedPassword, newPassword }),
+    output: customToken,
+  },
+  /** Reset codes go to these, so changing them takes the password. */
+  saveContact: {
+    who: 'member',
+    input: z.object({ ...contactFields, password: typedPassword }),
+  },
+  deleteAccount: {
+    who: 'member',
+    input: z.object({ password: typedPassword }),
   },
 } satisfies CallSpecs;

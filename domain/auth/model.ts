@@ -14,6 +14,8 @@ export interface User extends Contact {
   branchId: string;
   /** Every branch that the member belongs to; a parent has each child's. */
   branchIds: string[];
+  /** The branches that a parent's children have left. The app needs their hours to show the past. */
+  formerBranchIds: string[];
   /** Whose records they may read as family: a student's own, a parent's children's. */
   studentIds: string[];
   manager: boolean;
@@ -68,6 +70,18 @@ export interface Login {
   id: string;
   userId: string;
   authEmail: string;
+}
+
+export interface ResetCode {
+  id: string;
+  /** Null when the login that asked for it is nobody's. */
+  userId: string | null;
+  code: string;
+  /** The manager who issued it, if one did. */
+  issuedBy: string | null;
+  /** It has yet to go to the member's e-mail or phone. */
+  unsent: boolean;
+  expiresAt: number;
 }
 
 export interface Attempts {

@@ -42,6 +42,8 @@ export interface Student {
   /** The first day at this branch. */
   enrolledOn: IsoDate;
   active: boolean;
+  /** The password reset codes that managers have issued, newest last. */
+  resets: { byName: string; at: number }[];
   hasAttended: boolean;
   live: LiveStatus | null;
 }

@@ -8,6 +8,7 @@ export const REFUSALS = {
   tooManyTries: 'resource-exhausted',
 
   wrongPassword: 'permission-denied',
+  notYourPassword: 'permission-denied',
   notMember: 'permission-denied',
   codeUnknown: 'not-found',
   codeUsed: 'failed-precondition',
@@ -49,6 +50,17 @@ export const REFUSALS = {
   paymentUnderWay: 'already-exists',
   paymentsNotSetUp: 'failed-precondition',
   gatewayDown: 'unavailable',
+  pastTime: 'failed-precondition',
+  outsideHours: 'failed-precondition',
+  tooManyRequests: 'failed-precondition',
+  requestChanged: 'failed-precondition',
+  teacherBusy: 'failed-precondition',
+  studentBusy: 'failed-precondition',
+  tooLateToCancel: 'failed-precondition',
+  resetCodeWrong: 'permission-denied',
+  codesNotSetUp: 'failed-precondition',
+  notJoined: 'failed-precondition',
+  lastManager: 'failed-precondition',
 } as const;
 
 export type Reason = keyof typeof REFUSALS;

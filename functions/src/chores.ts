@@ -1,5 +1,6 @@
 import { MINUTE } from '../../domain/common/calendar';
 import type { Chore, ChoreOf, Task } from '../../domain/common/chore';
+import { dropSignIn, eraseContent } from './auth/erase';
 import type { Context } from './common/context';
 import { eachDespiteFailures } from './common/failures';
 import {
@@ -10,6 +11,7 @@ import {
   type Transaction,
 } from './common/store';
 import { refundDates } from './meals/refund-dates';
+import { releaseTeacher } from './mentoring/lapses';
 
 /** Each is safe to run again, whole, after stopping anywhere. */
 const WORK: {
@@ -19,6 +21,9 @@ const WORK: {
   ) => Promise<void>;
 } = {
   refundDates,
+  releaseTeacher,
+  dropSignIn,
+  eraseContent,
 };
 
 /** Longer than a request may run, so that the job leaves a fresh chore to its own request. */
@@ -46,7 +51,7 @@ export async function transactWithChores(
       const chore = {
         ...task,
         id: newId(),
-        createdAt: now,
+
         dueAt: at ?? now + HEAD_START,
       };
       tx.create(doc('chores', chore.id), chore);

@@ -1,7 +1,13 @@
 import type { CallName } from '../../domain/calls';
 import { takeDownAnnouncement } from './announcements/take-down';
 import { correctDay, dismissHeldEvents } from './attendance/corrections';
+import {
+  deleteAccount,
+  replacePassword,
+  saveContact,
+} from './auth/own-account';
 import { addChild, redeemInvitation } from './auth/redeem';
+import { issueResetCode, redeemResetCode, sendResetCode } from './auth/reset';
 import { signInWithId } from './auth/sign-in';
 import { enrollStudent } from './branch/enroll';
 import { inviteParent, inviteTeacher } from './branch/invite';
@@ -11,6 +17,16 @@ import type { Handler } from './common/context';
 import { abandonOrder, cancelMeal, refundMeal } from './meals/cancel';
 import { saveMenu, withdrawMenu } from './meals/menus';
 import { orderMeals } from './meals/place-order';
+import {
+  answerProposal,
+  cancelSession,
+  requestSession,
+} from './mentoring/student-steps';
+import {
+  confirmSession,
+  declineSession,
+  proposeTime,
+} from './mentoring/teacher-steps';
 
 export const handlers: { [N in CallName]: Handler<N> } = {
   redeemInvitation,
@@ -30,4 +46,16 @@ export const handlers: { [N in CallName]: Handler<N> } = {
   abandonOrder,
   cancelMeal,
   refundMeal,
+  requestSession,
+  answerProposal,
+  cancelSession,
+  confirmSession,
+  proposeTime,
+  declineSession,
+  sendResetCode,
+  redeemResetCode,
+  issueResetCode,
+  replacePassword,
+  saveContact,
+  deleteAccount,
 };

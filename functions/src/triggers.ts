@@ -1,6 +1,7 @@
 import type { CollectionName } from '../../domain/collections';
 import { followAnnouncement } from './announcements/follow-announcement';
 import { pushMovement } from './attendance/push-movement';
+import { deliverResetCode } from './auth/reset';
 import {
   followMember,
   followMessage,
@@ -8,6 +9,7 @@ import {
 } from './chat/follow-chat';
 import type { Trigger } from './common/trigger';
 import { pushOrderChange } from './meals/push-order';
+import { pushRequestChange } from './mentoring/push-request';
 import { claimToken } from './push/tokens';
 
 /** What follows a write, by collection. */
@@ -18,5 +20,7 @@ export const triggers = {
   readMarks: followReadMark,
   users: followMember,
   deviceTokens: claimToken,
+  sessionRequests: pushRequestChange,
+  resetCodes: deliverResetCode,
   mealOrders: pushOrderChange,
 } satisfies { [N in CollectionName]?: Trigger<N> };

@@ -21,6 +21,7 @@ export * from './cards/CountTile';
 export * from './cards/DayCard';
 export * from './cards/LinkCard';
 export * from './cards/ShortcutTile';
+export * from './cards/TextCard';
 export * from './charts/ChartFrame';
 export * from './charts/MinutesChart';
 export * from './charts/PercentChart';

@@ -8,6 +8,10 @@ import { Screen, ScreenStack } from './stack';
 
 const accountScreens = (
   <>
+    <Screen name="Profile" component={screens.ProfileScreen} />
+    <Screen name="Password" component={screens.PasswordScreen} />
+    <Screen name="DeleteAccount" component={screens.DeleteAccountScreen} />
+    <Screen name="Privacy" component={screens.PrivacyScreen} />
     <Screen name="AddChild" component={screens.AddChildScreen} />
     <Screen name="Appearance" component={screens.AppearanceScreen} />
   </>
@@ -36,6 +40,10 @@ const memberScreens = (
       component={screens.MealOrderScreen}
       getId={byRecord}
     />
+    <Screen name="Mentoring" component={screens.MentoringScreen} />
+    <Screen name="NewRequest" component={screens.NewRequestScreen} />
+    <Screen name="LinkedStudents" component={screens.LinkedStudentsScreen} />
+    <Screen name="LinkedParents" component={screens.LinkedParentsScreen} />
     <Screen name="File" component={screens.FileScreen} />
     <Screen name="Notifications" component={screens.NotificationsScreen} />
   </>

@@ -1,4 +1,9 @@
-import { useAnnouncementNews, useMember, useUnreadMessages } from '../hooks';
+import {
+  useAnnouncementNews,
+  useMember,
+  useOngoingRequests,
+  useUnreadMessages,
+} from '../hooks';
 import {
   BranchStatsScreen,
   ChatsScreen,
@@ -43,7 +48,7 @@ export function MemberTabs() {
         },
         {
           name: 'More',
-          unread: useAnnouncementNews().unread,
+          unread: useAnnouncementNews().unread + useOngoingRequests().waiting,
           position: 'RIGHT',
           icon: 'ellipsis',
           component: MoreScreen,

@@ -10,7 +10,10 @@ export function PushRouter() {
     if (screen === 'Home') {
       selectStudent(id);
       navigate('Tabs', { screen }, { pop: true });
-    } else if (screen !== 'Mentoring') {
+    } else if (screen === 'Mentoring') {
+      selectStudent(id);
+      navigate(screen, undefined, { pop: true });
+    } else {
       navigate(screen, { id });
     }
   });

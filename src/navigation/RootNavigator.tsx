@@ -4,7 +4,7 @@ import {
   useRememberedMember,
   useTidyPhone,
 } from '../hooks';
-import { InvitationScreen, SignInScreen } from '../screens';
+import { InvitationScreen, RecoveryScreen, SignInScreen } from '../screens';
 import { ChildlessStack, MemberStack } from './MemberStack';
 import { Screen, ScreenStack } from './stack';
 
@@ -13,13 +13,18 @@ export function RootNavigator() {
   useTidyPhone();
   return member ? (
     <MemberSession member={member}>
-      {member.branchIds.length > 0 ? <MemberStack /> : <ChildlessStack />}
+      {member.role === 'teacher' || member.studentIds.length > 0 ? (
+        <MemberStack />
+      ) : (
+        <ChildlessStack />
+      )}
       <OutboxSender />
     </MemberSession>
   ) : (
     <ScreenStack>
       <Screen name="SignIn" component={SignInScreen} />
       <Screen name="Invitation" component={InvitationScreen} />
+      <Screen name="Recovery" component={RecoveryScreen} />
     </ScreenStack>
   );
 }

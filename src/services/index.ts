@@ -1,4 +1,5 @@
 export * from './announcements/announcement-service';
+export * from './auth/account-service';
 export * from './auth/sign-in-service';
 export * from './branch/branch-service';
 export * from './chat/room-service';
@@ -10,6 +11,7 @@ export * from './firebase/start-service';
 export * from './firebase/write-service';
 export * from './meals/meal-service';
 export * from './media/media-store';
+export * from './mentoring/request-service';
 export * from './push/device-token-service';
 export * from './push/incoming-service';
 export * from './push/preference-service';

@@ -33,6 +33,15 @@ export type Routes = {
   ChatRoom: { id: string };
   File: { file: Attachment | LocalFile };
   Notifications: undefined;
+  Mentoring: undefined;
+  NewRequest: undefined;
+  Recovery: { login: string; stay: boolean };
+  Profile: undefined;
+  Password: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
+  LinkedStudents: undefined;
+  LinkedParents: undefined;
   MealOrders: undefined;
   MealOrder: { id: string };
   HeadCount: { date: IsoDate };

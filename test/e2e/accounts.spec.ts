@@ -117,6 +117,7 @@ test('a parent adds a child of another branch, and switches between the two', as
     await other.enroll({ name: 'Seoyeon Kim' }),
   );
   await app.press(/^More/);
+  await app.press(/^Linked students/);
   await app.press('Add a child');
   await app.enter({
     'Invitation code': `Hana Lee 님, 초대 코드 ${code}을(를) 입력해 주세요.`,

@@ -64,6 +64,8 @@ const TABLE = {
   ],
   paymentEvents: ['one', OF_STUDENT, []],
   chores: ['one', OF_STUDENT, []],
+  sessionRequests: ['one', OF_STUDENT, FAMILY_AND_STAFF],
+  resetCodes: ['one', { userId: 'self' }, []],
   unheardOf: ['one', OF_STUDENT, []],
 };
 

@@ -94,6 +94,30 @@ export async function openBranch({ now, providers, ...settings } = {}) {
       meals: dates.map(date => ({ date, price })),
     });
 
+  branch.request = (
+    student,
+    times = ['16:00'],
+    date = addDays(branch.today(), 1),
+  ) =>
+    branch.call(student, 'requestSession', {
+      type: 'mentoring',
+      subject: 'Maths',
+      slots: times.map(time => ({ date, time })),
+    });
+  branch.session = async (
+    student,
+    teacher,
+    time = '16:00',
+    date = addDays(branch.today(), 1),
+  ) => {
+    const request = await branch.request(student, [time], date);
+    await branch.call(teacher, 'confirmSession', {
+      ...request,
+      at: branch.at(time, date),
+    });
+    return request;
+  };
+
   /** "in 08:50, out 2027-03-09 00:40" as a terminal would send it. */
   branch.events = ({ badge }, text, date) =>
     text.split(', ').map(tap => {

@@ -1,6 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { originOf, PROJECT_ID } from '../../dev/addresses';
 import { connectAdmin } from '../../dev/functions/in-process';
+import { collection, list } from '../../functions/src/common/store';
 
 /** The database that the emulated functions use, with their triggers. */
 export function withSharedDatabase() {
@@ -34,3 +35,11 @@ export const verdictOf = promise =>
 
 export const verdictsOf = async promises =>
   (await Promise.all(promises.map(verdictOf))).sort();
+
+/** The whole database as text. */
+export async function everythingStored() {
+  const names = (await getFirestore().listCollections()).map(({ id }) => id);
+  return JSON.stringify(
+    await Promise.all(names.map(name => list(collection(name)))),
+  );
+}

@@ -31,6 +31,7 @@ export function newUser(
     phone,
     branchId,
     branchIds: [branchId],
+    formerBranchIds: [],
     studentIds: role === 'student' ? [id] : [],
     manager: false,
     active: true,

@@ -62,3 +62,6 @@ export async function limitGuesses<T>(
     }
   }
 }
+
+export const forgetTries = (limits: Limit[]) =>
+  Promise.all(limits.map(limit => counterOf(limit).delete()));

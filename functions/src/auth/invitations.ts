@@ -11,7 +11,7 @@ import type {
 import type { Providers } from '../common/context';
 import { randomCode } from '../common/ids';
 import { collection, doc, list, type Transaction } from '../common/store';
-import { deliver } from './messengers';
+import { deliver, letterOf } from './messengers';
 
 export type Invitee = Contact &
   Pick<Invitation, 'role' | 'name' | 'branchId' | 'studentId' | 'memberId'> & {
@@ -70,13 +70,7 @@ export async function sendInvitation(
   providers: Pick<Providers, 'mail' | 'sms'>,
 ): Promise<IssuedCode> {
   const { code, expiresAt, name } = invitation;
-  const letter = {
-    subject: 'Seatglow 초대 코드 · Your Seatglow invitation',
-    text: [
-      `${name} 님, ${branchName}에서 Seatglow에 초대했습니다. 7일 안에 앱에서 초대 코드 ${code}을(를) 입력해 주세요.`,
-      `${name}, ${branchName} invites you to Seatglow. Enter the code ${code} in the app within 7 days.`,
-    ].join('\n\n'),
-  };
+  const letter = letterOf('invitation', { name, code, branch: branchName });
   return {
     code,
     expiresAt,

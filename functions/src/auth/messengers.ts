@@ -1,5 +1,6 @@
 import type { Contact, Delivery } from '../../../domain/auth/model';
 import { logFailure } from '../common/failures';
+import { serverWords } from '../i18n/words';
 
 /** Resolves once the vendor has taken the mail, and rejects otherwise. */
 export interface MailService {
@@ -36,4 +37,19 @@ export async function deliver(
     }
   }
   return 'failed';
+}
+
+/** The reader is not signed in, and so has no language: a letter has both. */
+export function letterOf(
+  kind: 'invitation' | 'reset',
+  facts: Record<string, string>,
+) {
+  const both = (part: string) =>
+    (['ko', 'en'] as const).map(language =>
+      serverWords(language).t(`${kind}.${part}`, facts),
+    );
+  return {
+    subject: both('subject').join(' · '),
+    text: both('text').join('\n\n'),
+  };
 }

@@ -31,28 +31,34 @@ async function authAccepts(
       });
 }
 
+// Counted by ID, never by address alone: a whole branch shares one address.
+export const passwordLimits = (login: string, address: string) => [
+  { key: ['password', login, address], tries: 8 },
+  { key: ['password', login], tries: 40 },
+];
+
 /** Gives the uid of the login's owner, if the password is theirs. */
 export function checkPassword(
   login: string,
   password: string,
   { address, now, providers }: GuestContext,
 ) {
-  // Counted by ID, never by address alone: a whole branch shares one address.
-  const limits = [
-    { key: ['password', login, address], tries: 8 },
-    { key: ['password', login], tries: 40 },
-  ];
-  return limitGuesses(limits, 'wrongPassword', now, async () => {
-    const known = await read(loginDoc(login));
-    // An unknown ID is checked too, so that it takes as long as a known one.
-    const accepted = await authAccepts(
-      known?.authEmail ?? 'nobody@id.seatglow.invalid',
-      password,
-      providers.identity,
-    );
-    refuseUnless(known && accepted, 'wrongPassword');
-    return known.userId;
-  });
+  return limitGuesses(
+    passwordLimits(login, address),
+    'wrongPassword',
+    now,
+    async () => {
+      const known = await read(loginDoc(login));
+      // An unknown ID is checked too, so that it takes as long as a known one.
+      const accepted = await authAccepts(
+        known?.authEmail ?? 'nobody@id.seatglow.invalid',
+        password,
+        providers.identity,
+      );
+      refuseUnless(known && accepted, 'wrongPassword');
+      return known.userId;
+    },
+  );
 }
 
 export const signInWithId: Handler<'signInWithId'> = async (

@@ -62,6 +62,7 @@ export function writeEnrollment(
     badge: badge.badge,
     seat: seat?.label ?? null,
     active: true,
+    resets: [],
     hasAttended: false,
     live: null,
   });

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { isPhoto } from '../../../domain/media/attachments';
 import { branchOf } from '../branch/lookups';
-import { collection, list } from '../common/store';
+import { collection, doc, list, read } from '../common/store';
 import type { Trigger } from '../common/trigger';
 import { notify } from '../push/notify';
 import { recountRoom } from './recount';
@@ -10,6 +10,15 @@ export const followMessage: Trigger<'messages'> = async (
   { before, after: message },
   { providers },
 ) => {
+  // A room's summary quotes its last message, and must not outlive it.
+  if (
+    before &&
+    !message &&
+    (await read(doc('chatRooms', before.roomId)))?.lastMessageAt ===
+      before.sentAt
+  ) {
+    await recountRoom(before.roomId);
+  }
   const counted = !before && message && (await recountRoom(message.roomId));
   if (!counted) {
     return;

@@ -7,14 +7,14 @@ import type { Providers } from '../common/context';
 import { eachOrFail } from '../common/failures';
 import { idFrom } from '../common/ids';
 import { collection, doc, listWhereIn, readById } from '../common/store';
-import { pushWords, type PushWords } from './words';
+import { serverWords, type ServerWords } from '../i18n/words';
 
 export interface News {
   /** What happened. The same cause gives the same notification. */
   cause: (string | number)[];
   category: PushCategory;
   target: PushTarget;
-  text(words: PushWords): { title: string; body: string };
+  text(words: ServerWords): { title: string; body: string };
 }
 
 const MAX_BODY = 140;
@@ -50,7 +50,7 @@ export async function notify(
       .filter(({ userId }) => prefs.get(userId)?.[category] ?? true)
       .map(device => ({ ...device, id: device.userId })),
     async ({ userId, token, language }) => {
-      const { title, body } = text(pushWords(language));
+      const { title, body } = text(serverWords(language));
       const answer = await push.send(userId, category, {
         id: idFrom(userId, ...cause),
         token,

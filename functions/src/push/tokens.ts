@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { collection, doc, list } from '../common/store';
+import { collection, deleteAll, doc, list } from '../common/store';
 import type { Trigger } from '../common/trigger';
 
 /** A token belongs to the member who registered it last. */
@@ -15,3 +15,6 @@ export const claimToken: Trigger<'deviceTokens'> = async ({ after }) => {
     );
   }
 };
+
+export const dropDeviceTokens = (userId: string) =>
+  deleteAll(collection('deviceTokens').where('userId', '==', userId));

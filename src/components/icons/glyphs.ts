@@ -36,6 +36,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Shield from 'lucide-react-native/icons/shield';
+import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
@@ -83,6 +85,8 @@ export const glyphs = {
   search: Search,
   'send-horizontal': SendHorizontal,
   'share-2': Share2,
+  shield: Shield,
+  trash: Trash,
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
   user: User,

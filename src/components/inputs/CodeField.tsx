@@ -34,7 +34,7 @@ export function CodeField({
           'aria-label': label,
           autoCapitalize: 'characters',
           autoCorrect: false,
-          maxLength: 64,
+          maxLength: 1000,
           value,
           onChangeText: typed => onChange(codeIn(typed)),
           keyboardType: Platform.select({

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, union } from 'es-toolkit';
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { branchDateAt } from '../../../domain/branch/hours';
@@ -46,7 +46,10 @@ export function useLiveScope(): Live<Scope> {
   const member = useMember();
   const selectedId = usePhoneState(({ session }) => session.selectedStudentId);
   const live = useLive(
-    allFeeds([branchesFeed(member.branchIds), studentsFeed(member.studentIds)]),
+    allFeeds([
+      branchesFeed(union(member.branchIds, member.formerBranchIds)),
+      studentsFeed(member.studentIds),
+    ]),
   );
   const { data, staleSince } = live;
 

@@ -60,7 +60,9 @@ export function useSubmitForm<Typed extends FieldValues, Checked>(
     } catch (error) {
       const field = error instanceof Refusal && error.facts.field;
       form.setError(
-        field && field in initial ? (field as Path<Typed>) : 'root',
+        field && typeof get(form.getValues(), field) === 'string'
+          ? (field as Path<Typed>)
+          : 'root',
         { message: failure(error) },
       );
     }

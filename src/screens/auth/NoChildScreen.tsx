@@ -17,6 +17,10 @@ export function NoChildScreen({ navigation }: ScreenProps<'NoChild'>) {
         label={t('auth.addChild')}
         onPress={() => navigation.navigate('AddChild')}
       />
+      <LinkButton
+        label={t('account.profile')}
+        onPress={() => navigation.navigate('Profile')}
+      />
       <LinkButton label={t('settings.signOut')} onPress={signOut} />
     </Page>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { calls } from '../../../domain/calls';
 import {
   Checkbox,
+  LinkButton,
   Logo,
   Notice,
   Page,
@@ -58,6 +59,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       />
       <Row spread wrap>
         <Checkbox label={t('auth.stay')} value={stay} onChange={setStay} />
+        <LinkButton
+          label={t('recovery.link')}
+          onPress={() =>
+            navigation.navigate('Recovery', { login: form.values.login, stay })
+          }
+        />
       </Row>
       <SubmitButton form={form} label={t('auth.signIn')} />
       <Stack gap="sm" style={styles.block}>

@@ -1,9 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { weekRange } from '../../../domain/common/calendar';
 import { Icon, LinkCard, Row, ShortcutTile, TabHeader } from '../../components';
-import { useAnnouncementNews, useStudentDays, useToday } from '../../hooks';
+import {
+  useAnnouncementNews,
+  useOngoingRequests,
+  useStudentDays,
+  useToday,
+} from '../../hooks';
 import { useWords } from '../../i18n';
 import { PendingOrders } from '../meals/PendingOrders';
+import { NextSessionCard } from '../mentoring/NextSessionCard';
 import { StatusPage } from './StatusPage';
 
 export function HomeScreen() {
@@ -22,12 +28,19 @@ export function HomeScreen() {
           onPress={() => navigate('Announcements')}
         />
         <ShortcutTile
+          icon="graduation-cap"
+          label={t('mentoring.types.mentoring')}
+          unread={useOngoingRequests().waiting}
+          onPress={() => navigate('Mentoring')}
+        />
+        <ShortcutTile
           icon="utensils"
           label={t('meals.orders')}
           onPress={() => navigate('MealOrders')}
         />
       </Row>
       <PendingOrders />
+      <NextSessionCard />
       {latest && (
         <LinkCard
           caption={t('announcements.latest')}

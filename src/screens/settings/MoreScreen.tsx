@@ -1,9 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Avatar, MenuRow, Page, Stack, Text } from '../../components';
+import app from '../../../app.json';
+import {
+  Avatar,
+  Divider,
+  MenuRow,
+  Page,
+  SectionTitle,
+  Stack,
+  Text,
+} from '../../components';
 import {
   useAnnouncementNews,
   useMember,
+  useOngoingRequests,
   useScope,
   useSignOut,
 } from '../../hooks';
@@ -44,28 +54,56 @@ export function MoreScreen() {
           onPress={() => navigate('Announcements')}
         />
         <MenuRow
+          icon="graduation-cap"
+          label={t('mentoring.title')}
+          unread={useOngoingRequests().waiting}
+          onPress={() => navigate('Mentoring')}
+        />
+      </Stack>
+      {manager && (
+        <MenuRow
+          icon="user-plus"
+          label={t('members.inviteTeacher')}
+          onPress={() => navigate('Invite', {})}
+        />
+      )}
+      <Divider />
+      <Stack>
+        <SectionTitle>{t('settings.title')}</SectionTitle>
+        <MenuRow
+          icon="user"
+          label={t('account.profile')}
+          onPress={() => navigate('Profile')}
+        />
+        {role === 'parent' && (
+          <MenuRow
+            icon="users"
+            label={t('account.linkedStudents')}
+            value={String(students.length)}
+            onPress={() => navigate('LinkedStudents')}
+          />
+        )}
+        {role === 'student' && (
+          <MenuRow
+            icon="users"
+            label={t('account.linkedParents')}
+            onPress={() => navigate('LinkedParents')}
+          />
+        )}
+        <MenuRow
           icon="bell"
           label={t('notifications.title')}
           onPress={() => navigate('Notifications')}
         />
-        {manager && (
-          <MenuRow
-            icon="user-plus"
-            label={t('members.inviteTeacher')}
-            onPress={() => navigate('Invite', {})}
-          />
-        )}
-        {role === 'parent' && (
-          <MenuRow
-            icon="users"
-            label={t('auth.addChild')}
-            onPress={() => navigate('AddChild')}
-          />
-        )}
         <MenuRow
           icon="languages"
           label={t('settings.appearance')}
           onPress={() => navigate('Appearance')}
+        />
+        <MenuRow
+          icon="shield"
+          label={t('privacy.title')}
+          onPress={() => navigate('Privacy')}
         />
         <MenuRow
           icon="log-out"
@@ -74,6 +112,9 @@ export function MoreScreen() {
           onPress={signOut}
         />
       </Stack>
+      <Text size="small" tone="muted" centered>
+        {t('settings.version', { version: app.version })}
+      </Text>
     </Page>
   );
 }

@@ -12,7 +12,7 @@ const DAY_STYLE = {
   timeZone: 'UTC',
 } as const;
 
-export const pushWords = memoize((language: Language) => {
+export const serverWords = memoize((language: Language) => {
   const i18n = createInstance();
   i18n.init({
     lng: language,
@@ -27,4 +27,4 @@ export const pushWords = memoize((language: Language) => {
   };
 });
 
-export type PushWords = ReturnType<typeof pushWords>;
+export type ServerWords = ReturnType<typeof serverWords>;

@@ -1,0 +1,55 @@
+import type { ChoreOf } from '../../../domain/common/chore';
+import { ONGOING, type SessionRequest } from '../../../domain/mentoring/model';
+import type { Context } from '../common/context';
+import { eachOrFail } from '../common/failures';
+import { listDue } from '../common/store';
+import {
+  changeRequest,
+  ending,
+  ongoingRequests,
+  type RequestChange,
+} from './requests';
+
+/** Lets the branch change each of these requests, as it stands when its turn comes. */
+const review = (
+  requests: SessionRequest[],
+  now: number,
+  decide: (request: SessionRequest) => RequestChange | null,
+) =>
+  eachOrFail('Ending a request', requests.filter(decide), ({ id }) =>
+    changeRequest(id, 'branch', now, request =>
+      ONGOING.includes(request.status) ? decide(request) : null,
+    ),
+  );
+
+/** Marks finished sessions done, and declines requests whose times have all passed. */
+export const endPastRequests = async ({ now }: Context) =>
+  review(await listDue('sessionRequests', now), now, ({ status, dueAt }) =>
+    dueAt! > now
+      ? null
+      : ending(status === 'confirmed' ? 'done' : 'declined', 'time'),
+  );
+
+export const releaseTeacher = async (
+  { userId, branchId }: ChoreOf<'releaseTeacher'>,
+  { now }: Context,
+) =>
+  review(
+    await ongoingRequests('branchId', branchId),
+    now,
+    ({ teacherId, proposal }) => {
+      if (teacherId === userId) {
+        return ending('cancelled', 'teacherLeft');
+      }
+      return proposal?.teacherId === userId ? { proposal: null } : null;
+    },
+  );
+
+export const cancelRequestsOf = async (
+  studentId: string,
+  now: number,
+  isLost: (request: SessionRequest) => boolean,
+) =>
+  review(await ongoingRequests('studentId', studentId), now, request =>
+    isLost(request) ? ending('cancelled', 'studentLeft') : null,
+  );

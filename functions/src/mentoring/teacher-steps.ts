@@ -1,0 +1,82 @@
+import type { User } from '../../../domain/auth/model';
+import { instantAt } from '../../../domain/common/calendar';
+import { refuseUnless } from '../../../domain/common/refusal';
+import {
+  isCancellable,
+  type Appointment,
+} from '../../../domain/mentoring/model';
+import { branchOf } from '../branch/lookups';
+import type { Handler, MemberContext } from '../common/context';
+import {
+  changeRequest,
+  checkAppointment,
+  confirming,
+  ending,
+} from './requests';
+
+/** Any of the branch's teachers answers a request. A confirmed session is its own teacher's. */
+const asTeacher = (
+  requestId: string,
+  { caller, now }: MemberContext,
+  decide: Parameters<typeof changeRequest>[3],
+) =>
+  changeRequest(requestId, 'teacher', now, (request, tx) => {
+    refuseUnless(request.branchId === caller.branchId, 'notFound');
+    refuseUnless(
+      request.status === 'requested' ||
+        (request.status === 'confirmed' && request.teacherId === caller.id),
+      'requestChanged',
+    );
+    return decide(request, tx);
+  });
+
+const appointmentWith = ({ id, name }: User, at: number): Appointment => ({
+  at,
+  teacherId: id,
+  teacherName: name,
+});
+
+export const confirmSession: Handler<'confirmSession'> = (
+  { requestId, at },
+  context,
+) =>
+  asTeacher(requestId, context, (request, tx) => {
+    refuseUnless(
+      request.status === 'requested' && request.preferredSlots.includes(at),
+      'requestChanged',
+    );
+    return confirming(
+      tx,
+      request,
+      appointmentWith(context.caller, at),
+      context.now,
+    );
+  });
+
+export const proposeTime: Handler<'proposeTime'> = (
+  { requestId, date, time },
+  context,
+) =>
+  asTeacher(requestId, context, async (request, tx) => {
+    const proposal = appointmentWith(
+      context.caller,
+      instantAt(date, time, (await branchOf(request)).timezone),
+    );
+    await checkAppointment(tx, request, proposal, context.now);
+    return { proposal: proposal.at === request.confirmedAt ? null : proposal };
+  });
+
+export const declineSession: Handler<'declineSession'> = (
+  { requestId, reason },
+  context,
+) =>
+  asTeacher(requestId, context, request => {
+    refuseUnless(isCancellable(request, context.now), 'tooLateToCancel');
+    return {
+      ...ending(
+        request.status === 'requested' ? 'declined' : 'cancelled',
+        'teacher',
+      ),
+      declineReason: reason,
+    };
+  });

@@ -1,0 +1,56 @@
+import { compact } from 'es-toolkit';
+import { calendarDateAt } from '../../../domain/common/calendar';
+import { startOf, type SessionRequest } from '../../../domain/mentoring/model';
+import { useWords } from '../../i18n';
+import { dotted } from '../../utils';
+import { useMember } from '../auth/useSession';
+import { useBranch } from '../branch/useScope';
+
+/** A request as its card reads. */
+export function useRequestWords(request: SessionRequest) {
+  const { t, dateAndTime } = useWords();
+  const { timezone } = useBranch(request.branchId);
+  const isStudent = useMember().role === 'student';
+  const { type, subject, status, proposal, endedBy, declineReason } = request;
+  const at = startOf(request);
+  const others =
+    status === 'requested' && !proposal ? request.preferredSlots.length - 1 : 0;
+  const tone = (
+    {
+      requested: 'warning',
+      confirmed: 'accent',
+      declined: 'danger',
+      cancelled: 'muted',
+      done: 'muted',
+    } as const
+  )[status];
+  return {
+    date: calendarDateAt(at, timezone),
+    title: t(`mentoring.named.${type}`, { subject }),
+    detail: compact([
+      (status !== 'requested' || !proposal) &&
+        dotted(
+          others > 0
+            ? t('mentoring.orOthers', {
+                time: dateAndTime(at, timezone),
+                count: others,
+              })
+            : dateAndTime(at, timezone),
+          request.teacherName,
+        ),
+      proposal &&
+        t('mentoring.proposedInstead', {
+          name: proposal.teacherName,
+          time: dateAndTime(proposal.at, timezone),
+        }),
+      declineReason ??
+        (endedBy && status !== 'done' && t(`mentoring.endedBy.${endedBy}`)),
+    ]).join('\n'),
+    tag: proposal
+      ? ({
+          label: t(isStudent ? 'mentoring.yourTurn' : 'mentoring.proposed'),
+          tone: 'warning',
+        } as const)
+      : { label: t(`mentoring.status.${status}`), tone },
+  };
+}

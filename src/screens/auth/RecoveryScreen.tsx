@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import {
+  CodeField,
+  LinkButton,
+  Notice,
+  Page,
+  SubmitButton,
+  Text,
+  TextField,
+  TitleBar,
+} from '../../components';
+import { useCallForm, useSignIn } from '../../hooks';
+import { useWords } from '../../i18n';
+import type { ScreenProps } from '../../types';
+
+function NewPasswordStep({
+  login,
+  sent,
+  stay,
+}: {
+  login: string;
+  sent: boolean;
+  stay: boolean;
+}) {
+  const { t } = useWords();
+  const { signIn } = useSignIn();
+  const form = useCallForm(
+    'redeemResetCode',
+    { login, code: '', newPassword: '' },
+    token => signIn(token, stay),
+  );
+  return (
+    <Page
+      header={<TitleBar title={t('recovery.title')} />}
+      footer={<SubmitButton form={form} label={t('recovery.finish')} />}
+    >
+      {sent && <Notice text={t('recovery.sent')} />}
+      <TextField
+        {...form.field('login')}
+        kind="login"
+        icon="user"
+        label={t('auth.login')}
+      />
+      <CodeField {...form.field('code')} label={t('members.codeTitle')} />
+      <TextField
+        {...form.field('newPassword')}
+        kind="newPassword"
+        icon="lock"
+        label={t('account.newPassword')}
+        hint={t('account.newPasswordHint')}
+        onSubmit={form.submit}
+      />
+    </Page>
+  );
+}
+
+export function RecoveryScreen({ route: { params } }: ScreenProps<'Recovery'>) {
+  const { t } = useWords();
+  const [step, setStep] = useState<'ask' | 'sent' | 'handedOver'>('ask');
+  const form = useCallForm('sendResetCode', { login: params.login }, () =>
+    setStep('sent'),
+  );
+  return step === 'ask' ? (
+    <Page
+      header={<TitleBar title={t('recovery.title')} />}
+      footer={<SubmitButton form={form} label={t('recovery.send')} />}
+    >
+      <Text tone="muted">{t('recovery.intro')}</Text>
+      <TextField
+        {...form.field('login')}
+        kind="login"
+        icon="user"
+        label={t('auth.login')}
+        onSubmit={form.submit}
+      />
+      <LinkButton
+        label={t('recovery.haveCode')}
+        onPress={() => setStep('handedOver')}
+      />
+    </Page>
+  ) : (
+    <NewPasswordStep
+      login={form.values.login}
+      sent={step === 'sent'}
+      stay={params.stay}
+    />
+  );
+}
