@@ -101,6 +101,7 @@ service cloud.firestore {
     }
 
     match /students/{studentId} {
+      allow get: if isMissing();
       allow read: if isFamilyOf(studentId) || teachesAt(resource.data.branchId);
     }
 

@@ -4,7 +4,7 @@ module.exports = suite => ({
   rootDir: '../..',
   roots: [`<rootDir>/test/${suite}`],
   transform: {
-    '\\.tsx?$': [
+    '\\.(js|tsx?)$': [
       'babel-jest',
       {
         configFile: false,
@@ -19,6 +19,8 @@ module.exports = suite => ({
       },
     ],
   },
+  // It is published only as an ES module.
+  transformIgnorePatterns: ['node_modules/(?!iconv-lite/)'],
   testTimeout: 90_000,
   maxWorkers: 2,
   restoreMocks: true,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { badgeNumber } from '../branch/calls';
+import { badgeNumber } from '../branch/fields';
 import type { BadgeHolder } from '../branch/model';
 import { DAY, MINUTE, wholeSeconds } from '../common/calendar';
 import type { HoldReason } from './model';

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit';
+
 export type Role = 'student' | 'parent' | 'teacher';
 
 export interface Contact {
@@ -60,10 +62,25 @@ export interface Invitation extends Contact {
   issuedBy: string | null;
   issuedByName: string;
   expiresAt: number;
+  /** Null until sending has been tried. */
+  delivery: Delivery | null;
   usedBy: string | null;
   /** Set while one redemption is making its account. */
   claimedAt: number | null;
 }
+
+/** An unused invitation as teachers see it. Only its issuer gets the code. */
+export type OpenInvitation = Contact &
+  Pick<
+    Invitation,
+    | 'memberId'
+    | 'role'
+    | 'name'
+    | 'studentId'
+    | 'issuedByName'
+    | 'expiresAt'
+    | 'delivery'
+  > & { code: string | null };
 
 /** Reserves an ID or e-mail for one member. */
 export interface Login {
@@ -93,8 +110,36 @@ export interface Attempts {
 /** How a code reached its owner. Otherwise the issuer shares it by hand. */
 export type Delivery = 'email' | 'sms' | 'noContact' | 'notSetUp' | 'failed';
 
+export const wasSent = (delivery: Delivery | null) =>
+  delivery === 'email' || delivery === 'sms';
+
 export interface IssuedCode {
   code: string;
   expiresAt: number;
   delivery: Delivery;
 }
+
+/** Someone who has not joined, with their unused invitation if they have one. */
+export type Newcomer = Contact &
+  Pick<OpenInvitation, 'memberId' | 'name' | 'role'> &
+  Partial<OpenInvitation>;
+
+export const newcomersAmong = (
+  members: User[],
+  invitations: OpenInvitation[],
+): Newcomer[] =>
+  uniqBy(
+    [
+      ...invitations,
+      ...members
+        .filter(({ login }) => !login)
+        .map(({ id, name, role, email, phone }) => ({
+          memberId: id,
+          name,
+          role,
+          email,
+          phone,
+        })),
+    ],
+    ({ memberId }) => memberId,
+  );

@@ -42,6 +42,13 @@ export interface Student {
   /** The first day at this branch. */
   enrolledOn: IsoDate;
   active: boolean;
+  /** A move to another branch that has yet to begin. */
+  transfer: {
+    branchId: string;
+    branchName: string;
+    on: IsoDate;
+    badge: string;
+  } | null;
   /** The password reset codes that managers have issued, newest last. */
   resets: { byName: string; at: number }[];
   hasAttended: boolean;
@@ -49,7 +56,9 @@ export interface Student {
 }
 
 export const isEnrolledOn = (student: Student, date: IsoDate) =>
-  student.active && student.enrolledOn <= date;
+  student.active &&
+  student.enrolledOn <= date &&
+  (!student.transfer || date < student.transfer.on);
 
 export interface Seat {
   id: string;

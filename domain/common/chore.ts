@@ -4,6 +4,16 @@ import type { IsoDate } from './calendar';
 export type Task =
   | { kind: 'refundDates'; orderIds: string[]; dates: IsoDate[] }
   | { kind: 'releaseTeacher'; userId: string; branchId: string }
+  | { kind: 'releaseClosedTimes'; branchId: string }
+  | {
+      kind: 'releaseStudent';
+      studentId: string;
+      branchId: string;
+      mealsFrom: IsoDate;
+      sessionsFromAt: number;
+    }
+  | { kind: 'moveStudent'; studentId: string }
+  | { kind: 'eraseRecords'; studentId: string; branchId: string }
   | { kind: 'dropSignIn'; userId: string }
   | { kind: 'eraseContent'; userId: string };
 

@@ -11,6 +11,7 @@ export type Problem =
   | 'login'
   | 'phone'
   | 'price'
+  | 'seats'
   | 'time'
   | 'timezone';
 

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { branchDateAt, frameOf, type Schedule } from '../branch/hours';
 import { HOUR, MINUTE, wholeSeconds } from '../common/calendar';
 
@@ -105,3 +106,14 @@ export function isOpenFor(branch: Schedule, at: number) {
   );
   return !closed && opensAt <= at && at + SESSION_LENGTH <= closesAt;
 }
+
+/** The times at which it could still take place. */
+export const possibleTimes = ({
+  confirmedAt,
+  preferredSlots,
+  proposal,
+}: SessionRequest) =>
+  confirmedAt ? [confirmedAt] : compact([...preferredSlots, proposal?.at]);
+
+export const isLostToClosing = (request: SessionRequest, branch: Schedule) =>
+  !possibleTimes(request).some(at => isOpenFor(branch, at));

@@ -1,6 +1,10 @@
 import { MINUTE } from '../../domain/common/calendar';
 import type { Chore, ChoreOf, Task } from '../../domain/common/chore';
 import { dropSignIn, eraseContent } from './auth/erase';
+import { eraseRecords } from './branch/erase-records';
+import { releaseStudent } from './branch/leaving';
+import { moveStudent } from './branch/move-student';
+import type { Afterwards } from './common/afterwards';
 import type { Context } from './common/context';
 import { eachDespiteFailures } from './common/failures';
 import {
@@ -11,7 +15,7 @@ import {
   type Transaction,
 } from './common/store';
 import { refundDates } from './meals/refund-dates';
-import { releaseTeacher } from './mentoring/lapses';
+import { releaseClosedTimes, releaseTeacher } from './mentoring/lapses';
 
 /** Each is safe to run again, whole, after stopping anywhere. */
 const WORK: {
@@ -24,6 +28,10 @@ const WORK: {
   releaseTeacher,
   dropSignIn,
   eraseContent,
+  releaseClosedTimes,
+  releaseStudent,
+  moveStudent,
+  eraseRecords,
 };
 
 /** Longer than a request may run, so that the job leaves a fresh chore to its own request. */
@@ -35,9 +43,6 @@ async function doChores(chores: Chore[], context: Context) {
     await doc('chores', chore.id).delete();
   });
 }
-
-/** Stores a task with the transaction. It is done straight after the commit, or at `at`. */
-export type Afterwards = (task: Task, at?: number) => void;
 
 /** A transaction whose consequences are too many, or too slow, to be part of it. */
 export async function transactWithChores(

@@ -9,9 +9,28 @@ import {
 import { addChild, redeemInvitation } from './auth/redeem';
 import { issueResetCode, redeemResetCode, sendResetCode } from './auth/reset';
 import { signInWithId } from './auth/sign-in';
+import { assignHeldBadge, saveStudent } from './branch/edit-student';
 import { enrollStudent } from './branch/enroll';
 import { inviteParent, inviteTeacher } from './branch/invite';
-import { addTerminal } from './branch/terminals';
+import {
+  eraseMember,
+  removeMember,
+  setManager,
+  unlinkParent,
+} from './branch/members';
+import {
+  cancelInvitation,
+  listInvitations,
+  resendInvitation,
+} from './branch/open-invitations';
+import { addSeats, assignSeat, removeSeat } from './branch/seating';
+import { previewSettings, saveSettings } from './branch/settings';
+import {
+  addTerminal,
+  replaceTerminalKey,
+  switchTerminal,
+} from './branch/terminals';
+import { listBranches, transferStudent } from './branch/transfer';
 import { openRoom } from './chat/open-room';
 import type { Handler } from './common/context';
 import { abandonOrder, cancelMeal, refundMeal } from './meals/cancel';
@@ -27,6 +46,9 @@ import {
   declineSession,
   proposeTime,
 } from './mentoring/teacher-steps';
+import { attendanceReport } from './reports/attendance-report';
+import { mealsReport } from './reports/meals-report';
+import { importRoster, previewRoster } from './roster/import-roster';
 
 export const handlers: { [N in CallName]: Handler<N> } = {
   redeemInvitation,
@@ -58,4 +80,26 @@ export const handlers: { [N in CallName]: Handler<N> } = {
   replacePassword,
   saveContact,
   deleteAccount,
+  replaceTerminalKey,
+  switchTerminal,
+  previewSettings,
+  saveSettings,
+  listInvitations,
+  resendInvitation,
+  cancelInvitation,
+  saveStudent,
+  assignHeldBadge,
+  setManager,
+  unlinkParent,
+  removeMember,
+  eraseMember,
+  listBranches,
+  transferStudent,
+  addSeats,
+  assignSeat,
+  removeSeat,
+  previewRoster,
+  importRoster,
+  attendanceReport,
+  mealsReport,
 };

@@ -1,12 +1,9 @@
 import type { CollectionName } from '../../domain/collections';
 import { followAnnouncement } from './announcements/follow-announcement';
 import { pushMovement } from './attendance/push-movement';
+import { followMember } from './auth/follow-member';
 import { deliverResetCode } from './auth/reset';
-import {
-  followMember,
-  followMessage,
-  followReadMark,
-} from './chat/follow-chat';
+import { followMessage, followReadMark } from './chat/follow-chat';
 import type { Trigger } from './common/trigger';
 import { pushOrderChange } from './meals/push-order';
 import { pushRequestChange } from './mentoring/push-request';

@@ -60,6 +60,15 @@ const teacherScreens = (
     <Screen name="StudentStats" component={screens.StudentStatsScreen} />
     <Screen name="HeadCount" component={screens.HeadCountScreen} />
     <Screen name="EditMenu" component={screens.EditMenuScreen} />
+    <Screen name="Members" component={screens.MembersScreen} />
+    <Screen name="StudentRecord" component={screens.StudentRecordScreen} />
+    <Screen name="Newcomer" component={screens.NewcomerScreen} />
+    <Screen name="Seats" component={screens.SeatsScreen} />
+    <Screen name="ImportRoster" component={screens.ImportRosterScreen} />
+    <Screen name="Reports" component={screens.ReportsScreen} />
+    <Screen name="Terminals" component={screens.TerminalsScreen} />
+    <Screen name="TerminalKey" component={screens.TerminalKeyScreen} />
+    <Screen name="BranchSettings" component={screens.BranchSettingsScreen} />
     <Screen name="Review" component={screens.ReviewScreen} />
     <Screen name="Invite" component={screens.InviteScreen} />
     <Screen name="IssuedCode" component={screens.IssuedCodeScreen} />

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Announcement } from '../../domain/announcements/model';
-import type { IssuedCode } from '../../domain/auth/model';
+import type { IssuedCode, Newcomer } from '../../domain/auth/model';
 import type { Person } from '../../domain/branch/model';
 import type { IsoDate } from '../../domain/common/calendar';
 import type { Attachment, LocalFile } from '../../domain/media/attachments';
@@ -33,6 +33,15 @@ export type Routes = {
   ChatRoom: { id: string };
   File: { file: Attachment | LocalFile };
   Notifications: undefined;
+  Members: undefined;
+  StudentRecord: { studentId: string };
+  Newcomer: { newcomer: Newcomer };
+  Seats: undefined;
+  ImportRoster: undefined;
+  Reports: undefined;
+  Terminals: undefined;
+  TerminalKey: { terminalKey: string };
+  BranchSettings: undefined;
   Mentoring: undefined;
   NewRequest: undefined;
   Recovery: { login: string; stay: boolean };

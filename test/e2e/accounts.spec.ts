@@ -1,19 +1,9 @@
 import { getAuth } from 'firebase-admin/auth';
 import { doc } from '../../functions/src/common/store';
-import { openBranch, PASSWORD, unique } from '../support/branch';
+import { openBranch, unique } from '../support/branch';
 import { expect, test } from './fixtures';
 
 const CODE = /^\w{4}-\w{4}$/;
-
-async function redeem(app, code, login = unique()) {
-  await app.press('Enter invitation code');
-  await app.enter({
-    'Invitation code': code,
-    'ID or e-mail': login,
-    Password: PASSWORD,
-  });
-  await app.press('Create account');
-}
 
 test('check 1: a parent redeems a code and sees the child as not arrived', async ({
   branch,
@@ -39,8 +29,7 @@ test('check 1: a parent redeems a code and sees the child as not arrived', async
   await teacher.shows('Sent by e-mail.');
 
   const parent = await phone();
-  await redeem(
-    parent,
+  await parent.redeem(
     (await teacher.text(CODE).textContent()).toLowerCase(),
     branch.manager.login,
   );
@@ -135,6 +124,8 @@ test('a manager invites a teacher, and is asked before typing is lost', async ({
 }) => {
   const manager = await phone(branch.manager);
   await manager.press(/^More/);
+  await manager.press('Members');
+  await manager.press('Teachers', 'radio');
   await manager.press('Invite a teacher');
   await manager.enter({ Name: 'Jiho Park' });
   await manager.press('Back');
@@ -142,6 +133,6 @@ test('a manager invites a teacher, and is asked before typing is lost', async ({
   await manager.press('Not now');
   await manager.press('Create code');
   const teacher = await phone();
-  await redeem(teacher, await manager.text(CODE).textContent());
+  await teacher.redeem(await manager.text(CODE).textContent());
   await teacher.shows('Riverside branch', 'No students yet');
 });

@@ -1,6 +1,6 @@
 import { originOf } from '../../dev/addresses';
 import { findChromium } from '../../dev/stack/prerequisites';
-import { PASSWORD } from './branch';
+import { PASSWORD, unique } from './branch';
 
 export const LAUNCH = {
   executablePath: findChromium(),
@@ -75,6 +75,15 @@ export function asPhone(page) {
       await page.press('New chat');
       await page.press(name);
       await page.labelled('Message').waitFor();
+    },
+    async redeem(code, login = unique()) {
+      await page.press('Enter invitation code');
+      await page.enter({
+        'Invitation code': code,
+        'ID or e-mail': login,
+        Password: PASSWORD,
+      });
+      await page.press('Create account');
     },
     async signOut() {
       await page.press(/^More/);

@@ -4,6 +4,7 @@ import {
   dailyStatId,
   type Correction,
   type DailyStat,
+  type LiveStatus,
   type Tap,
 } from '../../../domain/attendance/model';
 import { tapKey } from '../../../domain/attendance/replay';
@@ -40,6 +41,16 @@ function writeSessions(
   }
 }
 
+export const liveStatusOf = (stat: DailyStat): LiveStatus =>
+  pick(stat, [
+    'date',
+    'frame',
+    'sessions',
+    'attendance',
+    'doubts',
+    'corrected',
+  ]);
+
 function writeLiveStatus(
   tx: Transaction,
   student: Student,
@@ -52,16 +63,7 @@ function writeLiveStatus(
     (stat.date > shownDate && stat.date >= today && stat.sessions.length > 0);
   const status = {
     hasAttended: student.hasAttended || stat.sessions.length > 0,
-    live: isLive
-      ? pick(stat, [
-          'date',
-          'frame',
-          'sessions',
-          'attendance',
-          'doubts',
-          'corrected',
-        ])
-      : student.live,
+    live: isLive ? liveStatusOf(stat) : student.live,
   };
   if (!isEqual(status, pick(student, ['hasAttended', 'live']))) {
     Object.assign(student, status);

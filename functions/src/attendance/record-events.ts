@@ -65,10 +65,11 @@ async function recordTogether(
       receivedAt: now,
       needsLook: true,
     };
+    const isErased = day && !book.student(day.studentId);
     const event: TerminalEvent = {
       ...first,
-      studentId: day?.studentId ?? null,
-      held: holdReason(first, holders),
+      studentId: day && !isErased ? day.studentId : null,
+      held: holdReason(first, isErased ? [] : holders),
     };
     return { stored, event, day };
   });

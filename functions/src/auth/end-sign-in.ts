@@ -1,5 +1,5 @@
 import type { User } from '../../../domain/auth/model';
-import type { Afterwards } from '../chores';
+import type { Afterwards } from '../common/afterwards';
 import { doc, patch, type Transaction } from '../common/store';
 import { epochSeconds, loginDoc } from './accounts';
 

@@ -9,6 +9,7 @@ import type {
   IssuedCode,
 } from '../../../domain/auth/model';
 import type { Providers } from '../common/context';
+import { logFailure } from '../common/failures';
 import { randomCode } from '../common/ids';
 import { collection, doc, list, type Transaction } from '../common/store';
 import { deliver, letterOf } from './messengers';
@@ -40,6 +41,7 @@ export function issueInvitation(
     issuedBy: issuer.id,
     issuedByName: issuer.name,
     expiresAt: now + CODE_LIFETIME,
+    delivery: null,
     usedBy: null,
     claimedAt: null,
   };
@@ -63,7 +65,6 @@ export function cancelInvitations(tx: Transaction, invitations: Invitation[]) {
   invitations.forEach(({ code }) => tx.delete(doc('invitations', code)));
 }
 
-/** The invitee has no account yet, and so no language: the letter has both. */
 export async function sendInvitation(
   invitation: Invitation,
   branchName: string,
@@ -71,9 +72,9 @@ export async function sendInvitation(
 ): Promise<IssuedCode> {
   const { code, expiresAt, name } = invitation;
   const letter = letterOf('invitation', { name, code, branch: branchName });
-  return {
-    code,
-    expiresAt,
-    delivery: await deliver(invitation, letter, providers),
-  };
+  const delivery = await deliver(invitation, letter, providers);
+  await doc('invitations', code)
+    .update({ delivery })
+    .catch(error => logFailure('Noting a delivery', error));
+  return { code, expiresAt, delivery };
 }

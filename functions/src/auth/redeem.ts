@@ -1,4 +1,3 @@
-import { union } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import {
   parentLinkId,
@@ -7,6 +6,7 @@ import {
 } from '../../../domain/auth/model';
 import { MINUTE } from '../../../domain/common/calendar';
 import { Refusal, refuseUnless } from '../../../domain/common/refusal';
+import { childrenOf, withChildren } from '../branch/family';
 import type { Handler } from '../common/context';
 import {
   doc,
@@ -22,7 +22,6 @@ import {
   deleteAuthAccount,
   loginDoc,
   newUser,
-  setClaims,
   signInToken,
 } from './accounts';
 import { limitGuesses } from './attempts';
@@ -49,10 +48,11 @@ async function linkChild(
   invitation: Invitation,
   now: number,
 ): Promise<User> {
-  const { id: studentId, branchId } = await readExisting(
-    doc('students', invitation.studentId!),
-    tx,
-  );
+  const [child, others] = await Promise.all([
+    readExisting(doc('students', invitation.studentId!), tx),
+    childrenOf(parent, tx),
+  ]);
+  const { id: studentId, branchId } = child;
   const id = parentLinkId(parent.id, studentId);
   tx.set(doc('parentLinks', id), {
     id,
@@ -63,13 +63,7 @@ async function linkChild(
     invitedByName: invitation.issuedByName,
     createdAt: now,
   });
-  const branchIds = union(parent.branchIds, [branchId]);
-  return {
-    ...parent,
-    branchId: branchIds[0]!,
-    branchIds,
-    studentIds: union(parent.studentIds, [studentId]),
-  };
+  return withChildren(parent, [...others, child]);
 }
 
 const claim = (code: string, login: string, now: number) =>
@@ -160,33 +154,24 @@ export const addChild: Handler<'addChild'> = async (
   { caller, now },
 ) => {
   const limit = { key: ['code', caller.id], tries: CODE_TRIES };
-  const { parent, studentId } = await limitGuesses(
-    [limit],
-    'codeUnknown',
-    now,
-    () =>
-      transact(async tx => {
-        const invitation = usable(
-          await read(doc('invitations', code), tx),
-          now,
-        );
-        const before = await readExisting(doc('users', caller.id), tx);
-        refuseUnless(
-          invitation.role === 'parent' && invitation.studentId,
-          'codeNotForParent',
-          CODE,
-        );
-        refuseUnless(
-          !before.studentIds.includes(invitation.studentId),
-          'alreadyLinked',
-          CODE,
-        );
-        const after = await linkChild(tx, before, invitation, now);
-        tx.set(doc('users', caller.id), after);
-        patch(tx, doc('invitations', code), { usedBy: caller.id });
-        return { parent: after, studentId: invitation.studentId };
-      }),
+  return limitGuesses([limit], 'codeUnknown', now, () =>
+    transact(async tx => {
+      const invitation = usable(await read(doc('invitations', code), tx), now);
+      const before = await readExisting(doc('users', caller.id), tx);
+      refuseUnless(
+        invitation.role === 'parent' && invitation.studentId,
+        'codeNotForParent',
+        CODE,
+      );
+      refuseUnless(
+        !before.studentIds.includes(invitation.studentId),
+        'alreadyLinked',
+        CODE,
+      );
+      const after = await linkChild(tx, before, invitation, now);
+      tx.set(doc('users', caller.id), after);
+      patch(tx, doc('invitations', code), { usedBy: caller.id });
+      return { studentId: invitation.studentId };
+    }),
   );
-  await setClaims(parent);
-  return { studentId };
 };

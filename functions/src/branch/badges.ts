@@ -54,3 +54,23 @@ export function giveBadge(
     holders: [...badge.holders, { studentId, startsAt, endsAt: null }],
   });
 }
+
+/** Ends the student's time with a badge, so that taps from `at` on are not theirs. */
+export function takeBadge(
+  tx: Transaction,
+  badge: Badge,
+  studentId: string,
+  at: number,
+) {
+  const holders = badge.holders.map(holder =>
+    holder.studentId === studentId
+      ? { ...holder, endsAt: Math.min(at, holder.endsAt ?? at) }
+      : holder,
+  );
+  tx.set(doc('badges', badge.id), {
+    ...badge,
+    holders: holders.filter(
+      ({ startsAt, endsAt }) => startsAt < (endsAt ?? Infinity),
+    ),
+  });
+}

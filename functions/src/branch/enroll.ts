@@ -62,6 +62,7 @@ export function writeEnrollment(
     badge: badge.badge,
     seat: seat?.label ?? null,
     active: true,
+    transfer: null,
     resets: [],
     hasAttended: false,
     live: null,

@@ -1,4 +1,4 @@
-import type { Seat } from '../../../domain/branch/model';
+import type { Seat, Student } from '../../../domain/branch/model';
 import { refuseUnless } from '../../../domain/common/refusal';
 import { idFrom } from '../common/ids';
 import { doc, read, type Transaction } from '../common/store';
@@ -26,4 +26,11 @@ export function giveSeat(tx: Transaction, seat: Seat, studentId: string) {
     seat: seat.label,
   });
   tx.set(doc('seats', seat.id), { ...seat, studentId });
+}
+
+export function freeSeat(tx: Transaction, { branchId, seat }: Student) {
+  if (seat) {
+    const empty = emptySeat(branchId, seat);
+    tx.set(doc('seats', empty.id), empty);
+  }
 }

@@ -1,7 +1,7 @@
 import { isJoined, type User } from '../../../domain/auth/model';
 import { refuseUnless } from '../../../domain/common/refusal';
 import { cancelInvitations, unusedInvitations } from '../auth/invitations';
-import type { Afterwards } from '../chores';
+import type { Afterwards } from '../common/afterwards';
 import {
   collection,
   doc,

@@ -1,6 +1,7 @@
 import { refuseUnless } from '../../../domain/common/refusal';
 import type { Handler } from '../common/context';
 import { collection, doc, list, newId, transact } from '../common/store';
+import { readOwn } from './lookups';
 import { newTerminalKey } from './terminal-keys';
 
 export const addTerminal: Handler<'addTerminal'> = async (
@@ -28,4 +29,24 @@ export const addTerminal: Handler<'addTerminal'> = async (
     });
   });
   return { terminalId: id, key };
+};
+
+export const replaceTerminalKey: Handler<'replaceTerminalKey'> = async (
+  { terminalId },
+  { caller },
+) => {
+  const ref = doc('terminals', terminalId);
+  await readOwn(caller, ref);
+  const { key, keyHash } = newTerminalKey(caller.branchId, terminalId);
+  await ref.update({ keyHash });
+  return { key };
+};
+
+export const switchTerminal: Handler<'switchTerminal'> = async (
+  { terminalId, enabled },
+  { caller },
+) => {
+  const ref = doc('terminals', terminalId);
+  await readOwn(caller, ref);
+  await ref.update({ enabled });
 };

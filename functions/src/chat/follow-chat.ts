@@ -57,7 +57,3 @@ export async function recountRoomsOf(sideId: string) {
     await recountRoom(id);
   }
 }
-
-/** A member's rooms close and open with their links and membership. */
-export const followMember: Trigger<'users'> = async ({ before }) =>
-  before && recountRoomsOf(before.id);

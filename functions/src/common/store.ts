@@ -96,9 +96,12 @@ export async function listWhereIn<T>(
   query: Query<T>,
   field: keyof T & string,
   values: string[],
+  tx?: Transaction,
 ) {
   const found = await Promise.all(
-    chunk(uniq(values), 30).map(some => list(query.where(field, 'in', some))),
+    chunk(uniq(values), 30).map(some =>
+      list(query.where(field, 'in', some), tx),
+    ),
   );
   return found.flat();
 }

@@ -1,5 +1,11 @@
 import type { ChoreOf } from '../../../domain/common/chore';
-import { ONGOING, type SessionRequest } from '../../../domain/mentoring/model';
+import {
+  isLostToClosing,
+  isOpenFor,
+  ONGOING,
+  type SessionRequest,
+} from '../../../domain/mentoring/model';
+import { branchOf } from '../branch/lookups';
 import type { Context } from '../common/context';
 import { eachOrFail } from '../common/failures';
 import { listDue } from '../common/store';
@@ -53,3 +59,18 @@ export const cancelRequestsOf = async (
   review(await ongoingRequests('studentId', studentId), now, request =>
     isLost(request) ? ending('cancelled', 'studentLeft') : null,
   );
+
+export async function releaseClosedTimes(
+  chore: ChoreOf<'releaseClosedTimes'>,
+  { now }: Context,
+) {
+  const branch = await branchOf(chore);
+  await review(await ongoingRequests('branchId', branch.id), now, request => {
+    if (isLostToClosing(request, branch)) {
+      return ending('cancelled', 'branchClosed');
+    }
+    return request.proposal && !isOpenFor(branch, request.proposal.at)
+      ? { proposal: null }
+      : null;
+  });
+}

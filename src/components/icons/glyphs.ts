@@ -16,13 +16,17 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
+import FileUp from 'lucide-react-native/icons/file-up';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
@@ -41,6 +45,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -65,13 +70,17 @@ export const glyphs = {
   ellipsis: Ellipsis,
   eye: Eye,
   'eye-off': EyeOff,
+  'file-spreadsheet': FileSpreadsheet,
   'file-text': FileText,
+  'file-up': FileUp,
   'graduation-cap': GraduationCap,
   house: House,
   'id-card': IdCard,
   image: Image,
   info: Info,
   languages: Languages,
+  'layout-grid': LayoutGrid,
+  list: List,
   lock: Lock,
   'log-out': LogOut,
   mail: Mail,
@@ -90,6 +99,7 @@ export const glyphs = {
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
   user: User,
+  'user-minus': UserMinus,
   'user-plus': UserPlus,
   users: Users,
   utensils: Utensils,

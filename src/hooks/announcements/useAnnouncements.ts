@@ -42,8 +42,11 @@ export function useIsUnread() {
 }
 
 export function useAnnouncements() {
-  const branchId = useBranch().id;
-  return usePaged(limit => announcementsFeed(branchId, limit));
+  const branchId = useOwnBranchId();
+  const announcements = usePaged(limit =>
+    branchId ? announcementsFeed(branchId, limit) : null,
+  );
+  return branchId ? announcements : { ...announcements, data: [] };
 }
 
 export function useAnnouncementNews() {

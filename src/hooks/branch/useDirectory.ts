@@ -1,10 +1,12 @@
 import { compact, keyBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { membersFeed, rosterFeed } from '../../services';
+import { membersFeed, removedMembersFeed, rosterFeed } from '../../services';
 import { sortedBy } from '../../utils';
 import { useMember } from '../auth/useSession';
 import { together } from '../data/together';
 import { useLive } from '../data/useLive';
+import { usePaged } from '../data/usePaged';
+import { useBranch } from './useScope';
 
 /** Everyone at a teacher's branch by name, each with a seat or their children's names. Families get nothing. */
 export function useDirectory() {
@@ -26,4 +28,10 @@ export function useDirectory() {
     }));
   }, [members.data, roster.data]);
   return together([members, roster], () => entries);
+}
+
+/** The latest to leave first. */
+export function useRemovedMembers() {
+  const { id } = useBranch();
+  return usePaged(limit => removedMembersFeed(id, limit), { keep: false });
 }

@@ -14,7 +14,9 @@ const FIRST_PAGE = 30;
 /** A room's messages, newest first, led by those still on this phone. It marks what the member sees as read. */
 export function useConversation(room: ChatRoom) {
   const memberId = useMember().id;
-  const stored = usePaged(limit => messagesFeed(room.id, limit), FIRST_PAGE);
+  const stored = usePaged(limit => messagesFeed(room.id, limit), {
+    first: FIRST_PAGE,
+  });
   const queued = usePhoneState(
     ({ outbox }) => outbox.messages.filter(({ roomId }) => roomId === room.id),
     shallowEqual,

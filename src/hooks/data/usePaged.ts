@@ -7,11 +7,11 @@ export const PAGE_SIZE = 20;
 /** A live list that starts at one page. It doubles as it grows, so that the reads stay in step with the rows seen. */
 export function usePaged<T>(
   feedOf: (limit: number) => Feed<T[]> | null,
-  first = PAGE_SIZE,
+  { first = PAGE_SIZE, keep = true } = {},
 ) {
   const [limit, setLimit] = useState(first);
   const grown = limit > first;
-  const live = useLive(feedOf(limit), { bridge: grown, keep: !grown });
+  const live = useLive(feedOf(limit), { bridge: grown, keep: keep && !grown });
   const hasMore = (live.data?.length ?? 0) >= limit;
   return {
     ...live,

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { Student } from '../../../domain/branch/model';
 import { clockTimeAt } from '../../../domain/common/calendar';
 import {
   CountTile,
   EmptyState,
   IconButton,
   Identity,
+  LinkButton,
   ListPage,
   NoMatch,
   Row,
   SearchField,
+  Stack,
   TabHeader,
 } from '../../components';
 import {
@@ -19,6 +23,7 @@ import {
 } from '../../hooks';
 import { useWords } from '../../i18n';
 import { dotted } from '../../utils';
+import { SeatGrid } from '../branch/SeatGrid';
 import { ReviewCard } from './ReviewCard';
 import { RosterRow } from './RosterRow';
 
@@ -33,55 +38,82 @@ export function RosterScreen() {
   const { navigate } = useNavigation();
   const branch = useBranch();
   const { roster, today, frame, ...view } = useRosterView();
+  const [asGrid, setAsGrid] = useState(false);
+  const openSeat = useCallback(
+    (_: string, student?: Student) =>
+      student
+        ? navigate('StudentHome', { studentId: student.id })
+        : navigate('Seats'),
+    [navigate],
+  );
   const hours = frame.closed
     ? t('home.closedToday')
     : t('roster.openUntil', {
         time: clockTimeAt(frame.closesAt, branch.timezone),
       });
-  return (
-    <ListPage
-      header={
-        <TabHeader>
-          <Identity
-            heading
-            name={useMember().name}
-            title={branch.name}
-            detail={dotted(date(today), hours)}
-          />
-          <IconButton
-            icon="plus"
-            label={t('members.enroll')}
-            onPress={() => navigate('EnrollStudent')}
-          />
-        </TabHeader>
-      }
-      banner={useOfflineBanner(roster)}
-      top={
-        <>
-          <Row gap="md">
-            {COUNTED.map(([where, tone]) => (
+  const page = {
+    header: (
+      <TabHeader>
+        <Identity
+          heading
+          name={useMember().name}
+          title={branch.name}
+          detail={dotted(date(today), hours)}
+        />
+        <IconButton
+          icon="plus"
+          label={t('members.enroll')}
+          onPress={() => navigate('EnrollStudent')}
+        />
+      </TabHeader>
+    ),
+    banner: useOfflineBanner(roster),
+    top: (
+      <>
+        <Row gap="md">
+          {COUNTED.map(([where, tone]) => {
+            const excused = where === 'notArrived' && !view.expected;
+            return (
               <CountTile
                 key={where}
-                label={t(
-                  `roster.counts.${where === 'notArrived' && !view.expected ? 'notDue' : where}`,
-                )}
+                label={t(`roster.counts.${excused ? 'notDue' : where}`)}
                 count={view.counts[where] ?? 0}
-                tone={tone === 'danger' && !view.expected ? 'muted' : tone}
+                tone={excused ? 'muted' : tone}
                 checked={view.filter === where}
                 onPress={() => view.toggleFilter(where)}
               />
-            ))}
-          </Row>
-          <ReviewCard />
-          <SearchField
-            label={t('roster.search')}
-            value={view.search}
-            onChange={view.setSearch}
+            );
+          })}
+        </Row>
+        <ReviewCard />
+        <Row>
+          <Stack fill>
+            <SearchField
+              label={t('roster.search')}
+              value={view.search}
+              onChange={view.setSearch}
+            />
+          </Stack>
+          <IconButton
+            icon={asGrid ? 'list' : 'layout-grid'}
+            label={t(asGrid ? 'roster.asList' : 'roster.asGrid')}
+            onPress={() => setAsGrid(!asGrid)}
           />
-        </>
-      }
+        </Row>
+      </>
+    ),
+  };
+  return asGrid ? (
+    <SeatGrid
+      {...page}
+      only={({ student, label }) => view.shows(student, label)}
+      onPress={openSeat}
+    />
+  ) : (
+    <ListPage
+      {...page}
       source={roster}
-      items={view.shown}
+      items={roster.data?.filter(student => view.shows(student, student.seat))}
       empty={
         roster.data?.length ? (
           <NoMatch />
@@ -90,7 +122,12 @@ export function RosterScreen() {
             icon="users"
             title={t('roster.empty')}
             hint={t('roster.emptyHint')}
-          />
+          >
+            <LinkButton
+              label={t('import.title')}
+              onPress={() => navigate('ImportRoster')}
+            />
+          </EmptyState>
         )
       }
       renderItem={({ item }) => (

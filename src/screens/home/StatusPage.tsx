@@ -12,6 +12,7 @@ import {
 import { useWords } from '../../i18n';
 import { dotted } from '../../utils';
 import { ChildSwitcher } from './ChildSwitcher';
+import { EnrollmentNotice } from './EnrollmentNotice';
 
 interface StatusPageProps {
   /** Wraps the student's name and day in the screen's own header. */
@@ -41,12 +42,15 @@ export function StatusPage({ Header, children }: StatusPageProps) {
       }
     >
       <ChildSwitcher />
-      <StatusCard
-        presence={presence}
-        seat={student.seat}
-        frame={frameOf(branch, today)}
-        timezone={branch.timezone}
-      />
+      <EnrollmentNotice student={student} />
+      {student.active && (
+        <StatusCard
+          presence={presence}
+          seat={student.seat}
+          frame={frameOf(branch, today)}
+          timezone={branch.timezone}
+        />
+      )}
       {children}
     </Page>
   );

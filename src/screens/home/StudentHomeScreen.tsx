@@ -28,6 +28,13 @@ export function StudentHomeScreen({
                 navigation.navigate('Invite', { student: { id, name } })
               }
             />
+            <MenuRow
+              icon="id-card"
+              label={t('members.record')}
+              onPress={() =>
+                navigation.navigate('StudentRecord', { studentId })
+              }
+            />
           </Stack>
         </StatusPage>
       )}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { monthOf } from '../../../domain/common/calendar';
-import { LinkButton, Notice, Page, TabHeader } from '../../components';
+import { LinkButton, Page, TabHeader } from '../../components';
 import { useStudent, useToday } from '../../hooks';
 import { useWords } from '../../i18n';
 import { ChildSwitcher } from '../home/ChildSwitcher';
+import { EnrollmentNotice } from '../home/EnrollmentNotice';
 import { MealMonth } from './MealMonth';
 
 export function MealsScreen() {
@@ -30,7 +31,7 @@ export function MealsScreen() {
   ) : (
     <Page header={header}>
       <ChildSwitcher />
-      <Notice text={t('home.left', { name: student.name })} />
+      <EnrollmentNotice student={student} />
     </Page>
   );
 }

@@ -20,6 +20,7 @@ import {
 import { useWords } from '../../i18n';
 import { space } from '../../themes';
 import { dotted, givenName } from '../../utils';
+import { BranchMenu } from '../branch/BranchMenu';
 
 export function MoreScreen() {
   const { t } = useWords();
@@ -60,13 +61,7 @@ export function MoreScreen() {
           onPress={() => navigate('Mentoring')}
         />
       </Stack>
-      {manager && (
-        <MenuRow
-          icon="user-plus"
-          label={t('members.inviteTeacher')}
-          onPress={() => navigate('Invite', {})}
-        />
-      )}
+      {role === 'teacher' && <BranchMenu />}
       <Divider />
       <Stack>
         <SectionTitle>{t('settings.title')}</SectionTitle>

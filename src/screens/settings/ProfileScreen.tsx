@@ -14,7 +14,7 @@ import {
 import { useCallForm, useMember } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
-import { ContactFields } from '../branch/ContactFields';
+import { ContactFields } from '../members/ContactFields';
 
 function ContactSheet({ onClose }: { onClose(): void }) {
   const { t } = useWords();

@@ -7,7 +7,13 @@ import { useWords } from '../../i18n';
 import { dotted } from '../../utils';
 
 /** One badge's taps that were held for one reason. */
-export function HeldEventsCard({ events }: { events: TerminalEvent[] }) {
+export function HeldEventsCard({
+  events,
+  onAssign,
+}: {
+  events: TerminalEvent[];
+  onAssign(): void;
+}) {
   const { t, date } = useWords();
   const { timezone } = useBranch();
   const confirm = useConfirm();
@@ -25,7 +31,10 @@ export function HeldEventsCard({ events }: { events: TerminalEvent[] }) {
       })}
       tag={{ label: t(`review.held.${held!}`), tone: 'danger' }}
     >
-      <Row>
+      <Row wrap>
+        {(held === 'unknownBadge' || held === 'beforeEnrollment') && (
+          <PillButton compact label={t('review.assign')} onPress={onAssign} />
+        )}
         <PillButton
           compact
           kind="outlined"

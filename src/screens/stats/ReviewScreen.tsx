@@ -4,6 +4,7 @@ import { DayCard, EmptyState, ListPage, TitleBar } from '../../components';
 import { useOfflineBanner, useReview } from '../../hooks';
 import { useWords } from '../../i18n';
 import { dotted } from '../../utils';
+import { AssignBadgeSheet } from './AssignBadgeSheet';
 import { CorrectionSheet } from './CorrectionSheet';
 import { HeldEventsCard } from './HeldEventsCard';
 
@@ -31,7 +32,10 @@ export function ReviewScreen() {
         }
         renderItem={({ item }) =>
           'events' in item ? (
-            <HeldEventsCard events={item.events} />
+            <HeldEventsCard
+              events={item.events}
+              onAssign={() => setOpenId(item.id)}
+            />
           ) : (
             <DayCard
               date={item.day.date}
@@ -54,6 +58,12 @@ export function ReviewScreen() {
       />
       {open && 'day' in open && (
         <CorrectionSheet day={open.day} onClose={() => setOpenId(null)} />
+      )}
+      {open && 'events' in open && (
+        <AssignBadgeSheet
+          events={open.events}
+          onClose={() => setOpenId(null)}
+        />
       )}
     </>
   );

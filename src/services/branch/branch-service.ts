@@ -36,3 +36,19 @@ export const membersFeed = (branchId: string) =>
 
 export const linksFeed = (subject: Subject) =>
   listFeed('parentLinks', { where: about(subject) });
+
+export const removedMembersFeed = (branchId: string, limit: number) =>
+  listFeed('users', {
+    where: [
+      ['branchIds', 'array-contains', branchId],
+      ['active', '==', false],
+    ],
+    orderBy: [['validSince', 'desc']],
+    limit,
+  });
+
+export const seatsFeed = (branchId: string) =>
+  listFeed('seats', { where: [['branchId', '==', branchId]] });
+
+export const terminalsFeed = (branchId: string) =>
+  listFeed('terminals', { where: [['branchId', '==', branchId]] });

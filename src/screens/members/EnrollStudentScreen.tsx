@@ -1,10 +1,4 @@
-import {
-  DateTimeField,
-  Page,
-  SubmitButton,
-  TextField,
-  TitleBar,
-} from '../../components';
+import { DateTimeField, Page, SubmitButton, TitleBar } from '../../components';
 import {
   useCallForm,
   useLeaveGuard,
@@ -14,7 +8,7 @@ import {
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
 import { ContactFields } from './ContactFields';
-import { HomeroomField } from './HomeroomField';
+import { StudentFields } from './StudentFields';
 
 export function EnrollStudentScreen({
   navigation,
@@ -45,26 +39,7 @@ export function EnrollStudentScreen({
       header={<TitleBar title={t('members.enroll')} />}
       footer={<SubmitButton form={form} label={t('members.enrollAction')} />}
     >
-      <TextField
-        {...form.field('name')}
-        kind="name"
-        icon="user"
-        label={t('members.name')}
-      />
-      <TextField
-        {...form.field('badge')}
-        kind="verbatim"
-        icon="id-card"
-        label={t('members.badge')}
-        hint={t('members.badgeHint')}
-      />
-      <TextField
-        {...form.field('seat')}
-        kind="label"
-        icon="armchair"
-        label={t('members.seatOptional')}
-      />
-      <HomeroomField {...form.field('homeroomTeacherId')} />
+      <StudentFields field={form.field} badgeHint={t('members.badgeHint')} />
       <DateTimeField
         {...form.field('enrolledOn')}
         mode="date"

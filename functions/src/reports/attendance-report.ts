@@ -1,0 +1,122 @@
+import { groupBy, memoize, pick, sortBy } from 'es-toolkit';
+import { ATTENDANCES } from '../../../domain/attendance/model';
+import { lacksExit } from '../../../domain/attendance/presence';
+import { sumTotals } from '../../../domain/attendance/stats';
+import { totalsUpTo } from '../../../domain/attendance/totals';
+import {
+  clockTimeAt,
+  datesIn,
+  monthRange,
+} from '../../../domain/common/calendar';
+import { branchOf } from '../branch/lookups';
+import type { Handler } from '../common/context';
+import { collection, list, readById } from '../common/store';
+import { serverWords } from '../i18n/words';
+import { workbook } from './workbook';
+
+export const attendanceReport: Handler<'attendanceReport'> = async (
+  { month, language },
+  { caller, now },
+) => {
+  const word = (key: string) => serverWords(language).t(`report.${key}`);
+  const { id: branchId, timezone } = await branchOf(caller);
+  const time = (at?: number | null) => (at ? clockTimeAt(at, timezone) : null);
+
+  // A date at a time, each cut down to its figures, keeps a large branch's month small in memory.
+  const days = [];
+  for (const date of datesIn(monthRange(month))) {
+    for (const day of await list(
+      collection('dailyStats')
+        .where('branchId', '==', branchId)
+        .where('date', '==', date),
+    )) {
+      days.push({
+        ...pick(day, [
+          'studentId',
+          'studentName',
+          'date',
+          'attendance',
+          'corrected',
+        ]),
+        ...totalsUpTo(day, now),
+        noExit: lacksExit(day, now),
+        arrived: time(day.sessions[0]?.inAt),
+        left: time(day.sessions.at(-1)?.outAt),
+      });
+    }
+  }
+
+  const byStudent = groupBy(days, ({ studentId }) => studentId);
+  const enrolled = await readById('students', Object.keys(byStudent));
+  const students = sortBy(
+    Object.entries(byStudent).map(([id, own]) => {
+      const student = enrolled.get(id);
+      return student?.branchId === branchId
+        ? { name: student.name, badge: student.badge, own }
+        : { name: own.at(-1)!.studentName, badge: '', own };
+    }),
+    ['name', 'badge'],
+  );
+
+  const said = memoize(word);
+  return workbook(`seatglow-attendance-${month}`, [
+    {
+      name: word('students'),
+      headings: [
+        'name',
+        'badge',
+        ...ATTENDANCES,
+        'studyMinutes',
+        'absenceMinutes',
+        'engagement',
+        'noExit',
+      ].map(word),
+      rows: students.map(({ name, badge, own }) => {
+        const { studyMinutes, absenceMinutes, engagement } = sumTotals(own);
+        return [
+          name,
+          badge,
+          ...ATTENDANCES.map(
+            mark => own.filter(day => day.attendance === mark).length,
+          ),
+          studyMinutes,
+          absenceMinutes,
+          engagement,
+          own.filter(day => day.noExit).length,
+        ];
+      }),
+    },
+    {
+      name: word('days'),
+      headings: [
+        'name',
+        'badge',
+        'date',
+        'attendance',
+        'arrived',
+        'left',
+        'studyMinutes',
+        'absenceMinutes',
+        'engagement',
+        'note',
+      ].map(word),
+      rows: students.flatMap(({ name, badge, own }) =>
+        own.map(day => [
+          name,
+          badge,
+          day.date,
+          day.attendance && said(day.attendance),
+          day.arrived,
+          day.left,
+          day.studyMinutes,
+          day.absenceMinutes,
+          day.engagement,
+          (['noExit', 'corrected'] as const)
+            .filter(flag => day[flag])
+            .map(said)
+            .join(', ') || null,
+        ]),
+      ),
+    },
+  ]);
+};
