@@ -19,8 +19,8 @@ module.exports = suite => ({
       },
     ],
   },
-  // It is published only as an ES module.
-  transformIgnorePatterns: ['node_modules/(?!iconv-lite/)'],
+  // These are published only as ES modules.
+  transformIgnorePatterns: ['node_modules/(?!.*(iconv-lite|is-stream)/)'],
   testTimeout: 90_000,
   maxWorkers: 2,
   restoreMocks: true,

@@ -25,7 +25,7 @@ export type RowVerdict =
   | { result: 'new' | 'enrolled'; newParents: number }
   | { result: 'problem'; reason: Reason; facts: RefusalFacts };
 
-export interface RosterRow {
+export interface ImportRow {
   /** Its number in the spreadsheet. */
   row: number;
   name: string;
@@ -35,6 +35,6 @@ export interface RosterRow {
 }
 
 export interface RosterPreview {
-  rows: RosterRow[];
+  rows: ImportRow[];
   unusedColumns: string[];
 }

@@ -29,6 +29,7 @@ export * from './common/useRequestId';
 export * from './common/useSubmitForm';
 export * from './common/useVendors';
 export * from './data/MemberCache';
+export * from './data/together';
 export * from './data/useAsked';
 export * from './data/useLive';
 export * from './data/useOffline';

@@ -3,7 +3,7 @@ import {
   MAX_PARENTS,
   MAX_ROSTER_MB,
   MAX_ROSTER_ROWS,
-  type RosterRow,
+  type ImportRow,
 } from '../../../domain/branch/roster';
 import type { CheckedInput } from '../../../domain/calls';
 import { Refusal, refuseUnless } from '../../../domain/common/refusal';
@@ -13,7 +13,7 @@ import { readCsv } from './read-csv';
 import { readRow } from './read-row';
 import { readXlsx } from './read-xlsx';
 
-type ReadRow = Omit<RosterRow, 'verdict'> & { refusal?: Refusal };
+type ReadRow = Omit<ImportRow, 'verdict'> & { refusal?: Refusal };
 
 /** A file's students, each with its entry or what is wrong with it. It looks at nothing but the file. */
 export async function readRoster({

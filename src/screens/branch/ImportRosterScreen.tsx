@@ -1,5 +1,6 @@
 import { countBy, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
+import type { ImportRow } from '../../../domain/branch/roster';
 import { Refusal } from '../../../domain/common/refusal';
 import {
   Card,
@@ -21,11 +22,10 @@ import { useRosterImport } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
 import { dotted } from '../../utils';
-import type { RosterRow } from '../home/RosterRow';
 
 const TONES = { new: 'accent', enrolled: 'muted', problem: 'danger' } as const;
 
-function PreviewRow({ row, name, entry, verdict }: RosterRow) {
+function PreviewRow({ row, name, entry, verdict }: ImportRow) {
   const { t, failure } = useWords();
   return (
     <Card edge={TONES[verdict.result]}>
