@@ -20,7 +20,9 @@ module.exports = suite => ({
     ],
   },
   // These are published only as ES modules.
-  transformIgnorePatterns: ['node_modules/(?!.*(iconv-lite|is-stream)/)'],
+  transformIgnorePatterns: [
+    'node_modules/(?!.*(iconv-lite|is-stream|zip-stream|compress-commons|crc32-stream|readdir-glob)/)',
+  ],
   testTimeout: 90_000,
   maxWorkers: 2,
   restoreMocks: true,
