@@ -2,7 +2,12 @@ import type { IsoDate } from './calendar';
 
 /** Work that must follow a commit. It is stored with the commit, so that it is done even if the request dies. */
 export type Task =
-  | { kind: 'refundDates'; orderIds: string[]; dates: IsoDate[] }
+  | {
+      kind: 'refundDates';
+      orderIds: string[];
+      byName: string;
+      dates: IsoDate[];
+    }
   | { kind: 'releaseTeacher'; userId: string; branchId: string }
   | { kind: 'releaseClosedTimes'; branchId: string }
   | {

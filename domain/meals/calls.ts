@@ -42,9 +42,12 @@ export const mealCalls = {
     output: z.custom<{ orderId: string; checkoutUrl: string }>(),
   },
   abandonOrder: { who: 'family', input: z.object({ orderId: documentId }) },
-  cancelMeal: {
+  cancelOwnMeals: {
     who: 'family',
-    input: z.object({ orderId: documentId, date: isoDate }),
+    input: z.object({
+      orderId: documentId,
+      dates: z.array(isoDate).min(1).max(31),
+    }),
   },
   refundMeal: {
     who: 'manager',

@@ -57,6 +57,8 @@ export interface MealOrder {
   checkoutUrl: string | null;
   /** `unconfirmed`: the gateway has the money, and its webhook has not come. */
   checkout: 'open' | 'unconfirmed' | 'over';
+  /** Why it ends, if it ends unpaid. */
+  lapse: 'expired' | 'failed' | 'cancelled' | 'mealGone';
   /** What the gateway has taken. */
   chargedAmount: number;
   refunds: Refund[];
@@ -75,6 +77,7 @@ export interface GatewayEvent {
   orderId: string;
   amount: number;
   currency: string;
+  /** Null for a refund that was made in the vendor's own console. */
   refundId: string | null;
 }
 
@@ -100,3 +103,5 @@ export const totalPrice = (meals: { price: number }[]) =>
 export const mayCancel = (member: User, order: MealOrder) =>
   member.studentIds.includes(order.studentId) &&
   (member.role === 'parent' || member.id === order.payerId);
+
+export const mainDish = (items: string) => items.split(/[,\n]/)[0]!;

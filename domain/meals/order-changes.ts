@@ -18,24 +18,30 @@ export type OrderChange =
   | { kind: 'checkoutClosed'; chargedAmount: number | null }
   | { kind: 'abandoned' }
   | { kind: 'mealsCancelled'; dates: IsoDate[]; cancellation: Cancellation }
-  | { kind: 'refunded'; refundId: string | null };
+  | { kind: 'refunded'; refundId: string };
 
 const unlessEnded = ({ status }: MealOrder, next: OrderStatus) =>
   status === 'pending' ? next : status;
 
+/** Brings an unpaid order's end forward. It ends once its checkout is closed and found empty. */
+const lapsing = (order: MealOrder, lapse: MealOrder['lapse'], now: number) =>
+  order.status === 'pending' && order.checkout === 'open'
+    ? { lapse, expiresAt: Math.min(now, order.expiresAt) }
+    : {};
+
 function afterWebhook(
   order: MealOrder,
-  { type, amount, currency, refundId }: GatewayEvent,
+  { id, type, amount, currency, refundId }: GatewayEvent,
   now: number,
 ): Partial<MealOrder> {
   if (type === 'refunded') {
-    return effectOf(order, { kind: type, refundId }, now);
+    const refund = { id: refundId ?? id, amount, refundedAt: now };
+    return order.refunds.some(known => known.id === refund.id)
+      ? effectOf(order, { kind: type, refundId: refund.id }, now)
+      : { refunds: [...order.refunds, refund] };
   }
   if (type !== 'paid') {
-    // Once the gateway has said that it holds the money, a failure is an older attempt's.
-    return order.checkout === 'open'
-      ? { status: unlessEnded(order, type) }
-      : {};
+    return lapsing(order, type, now);
   }
   return amount === order.amount && currency === order.currency
     ? {
@@ -62,7 +68,10 @@ function afterClosing(
     return { checkout: 'unconfirmed', expiresAt: now + PAYMENT_WINDOW };
   }
   return {
-    status: unlessEnded(order, 'cancelled'),
+    status: unlessEnded(
+      order,
+      order.lapse === 'failed' ? 'failed' : 'cancelled',
+    ),
     ...(chargedAmount !== null && { chargedAmount, checkout: 'over' }),
   };
 }
@@ -84,15 +93,13 @@ function effectOf(
     case 'checkoutClosed':
       return afterClosing(order, change.chargedAmount, now);
     case 'abandoned':
-      return order.checkout === 'open'
-        ? { expiresAt: Math.min(now, order.expiresAt) }
-        : {};
+      return lapsing(order, 'cancelled', now);
     case 'mealsCancelled': {
       const dates = intersection(change.dates, order.heldDates);
       return dates.length === 0
         ? {}
         : {
-            ...effectOf(order, { kind: 'abandoned' }, now),
+            ...lapsing(order, 'mealGone', now),
             lines: order.lines.map(line =>
               dates.includes(line.date)
                 ? { ...line, cancelled: change.cancellation }
@@ -142,16 +149,15 @@ function balanced(order: MealOrder, now: number): MealOrder {
     ({ refundedAt }) => refundedAt !== null,
   );
   const refundedAmount = sumBy(made, ({ amount }) => amount);
-  const unfinished = order.checkout !== 'over' || owed.length > 0;
+  const allReturned = chargedAmount > 0 && refundedAmount >= chargedAmount;
+  const unfinished =
+    order.checkout !== 'over' || (owed.length > 0 && !allReturned);
   return {
     ...order,
-    refunds,
+    refunds: allReturned ? made : refunds,
     refundedAmount,
-    heldDates: kept.map(({ date }) => date),
-    status:
-      chargedAmount > 0 && refundedAmount === chargedAmount
-        ? 'refunded'
-        : status,
+    heldDates: allReturned ? [] : kept.map(({ date }) => date),
+    status: allReturned ? 'refunded' : status,
     dueAt: status === 'pending' ? order.expiresAt : unfinished ? now : null,
   };
 }

@@ -33,7 +33,7 @@ import {
 import { listBranches, transferStudent } from './branch/transfer';
 import { openRoom } from './chat/open-room';
 import type { Handler } from './common/context';
-import { abandonOrder, cancelMeal, refundMeal } from './meals/cancel';
+import { abandonOrder, cancelOwnMeals, refundMeal } from './meals/cancel';
 import { saveMenu, withdrawMenu } from './meals/menus';
 import { orderMeals } from './meals/place-order';
 import {
@@ -66,7 +66,7 @@ export const handlers: { [N in CallName]: Handler<N> } = {
   withdrawMenu,
   orderMeals,
   abandonOrder,
-  cancelMeal,
+  cancelOwnMeals,
   refundMeal,
   requestSession,
   answerProposal,

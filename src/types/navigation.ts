@@ -10,7 +10,7 @@ export type TabRoutes = {
   Home: undefined;
   Stats: undefined;
   Chat: undefined;
-  Meals: undefined;
+  Meals: { retry: { studentId: string; dates: IsoDate[] } } | undefined;
   More: undefined;
 };
 

@@ -130,6 +130,45 @@ test('charged at minute 29, with its webhooks late, repeated and out of order: p
   ]);
 });
 
+test('a declined card, then one that works, is paid even if both webhooks come late', async () => {
+  const id = await place();
+  desk.gateway.decide(id, 'decline');
+  desk.gateway.decide(id, 'approve');
+  for (const event of bank.webhooks) {
+    await bank.deliver(event);
+  }
+  expect([(await order(id)).status, bank.moneyHeld()]).toEqual(['paid', 25000]);
+});
+
+test("a refund from the vendor's console is recorded, and not made again", async () => {
+  const orderId = await bank.buy(parent, student, DATES);
+  desk.gateway.refund({ orderId, refundId: null, amount: 5000 });
+  await bank.deliver(bank.webhooks[0]);
+  await branch.call(parent, 'cancelOwnMeals', { orderId, dates: [TUESDAY] });
+  expect([(await order(orderId)).refundedAmount, bank.moneyHeld()]).toEqual([
+    5000, 20000,
+  ]);
+});
+
+test("a teacher cannot refund today's eaten meal by moving its deadline", async () => {
+  const teacher = await branch.teacher();
+  branch.now = seoul('20:00', TUESDAY);
+  const menu = {
+    date: TUESDAY,
+    items: 'Udon',
+    price: 5000,
+    deadlineDate: TUESDAY,
+    deadlineTime: '23:59',
+  };
+  expect(
+    await verdictsOf(
+      ['saveMenu', 'withdrawMenu'].map(name =>
+        branch.call(teacher, name, menu),
+      ),
+    ),
+  ).toEqual(['deadlinePassed', 'deadlinePassed']);
+});
+
 test('a charge whose webhook never comes is refunded after 30 more minutes', async () => {
   const id = await place();
   desk.gateway.decide(id, 'approve');
@@ -172,9 +211,9 @@ test('a refund that is retried and reported twice returns 5,000 once', async () 
           .then(() => Promise.reject(new Error('answer lost'))),
     },
   };
-  await branch.call(parent, 'cancelMeal', { orderId, date: TUESDAY });
+  await branch.call(parent, 'cancelOwnMeals', { orderId, dates: [TUESDAY] });
   branch.providers = desk.providers;
-  await branch.call(parent, 'cancelMeal', { orderId, date: TUESDAY });
+  await branch.call(parent, 'cancelOwnMeals', { orderId, dates: [TUESDAY] });
   await bank.deliver(bank.webhooks[0]);
   await bank.deliver({ ...bank.webhooks[0], id: 'again' });
   expect(await order(orderId)).toMatchObject({
@@ -193,13 +232,14 @@ test("a student cannot cancel a parent's meal, and after the deadline only a man
   const meal = {
     orderId: await bank.buy(parent, student, [TUESDAY]),
     date: TUESDAY,
+    dates: [TUESDAY],
     reason: 'Ill',
   };
-  expect(await verdictOf(branch.call(student, 'cancelMeal', meal))).toBe(
+  expect(await verdictOf(branch.call(student, 'cancelOwnMeals', meal))).toBe(
     'forbidden',
   );
   branch.now = seoul('18:00');
-  expect(await verdictOf(branch.call(parent, 'cancelMeal', meal))).toBe(
+  expect(await verdictOf(branch.call(parent, 'cancelOwnMeals', meal))).toBe(
     'deadlinePassed',
   );
   await branch.call(branch.manager, 'refundMeal', meal);
@@ -258,7 +298,7 @@ test('once things settle, the gateway holds exactly the price of the meals still
     abandon: number =>
       branch.call(parent, 'abandonOrder', { orderId: nth(ids, number) }),
     cancel: number =>
-      branch.call(parent, 'cancelMeal', {
+      branch.call(parent, 'cancelOwnMeals', {
         orderId: ids[0],
         date: nth(DATES, number),
       }),

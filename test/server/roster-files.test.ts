@@ -167,9 +167,9 @@ test('reports give each day and each payment, and a name such as =1+1 stays text
   await branch.tap(student, 'in 08:50, out 10:20');
   const dates = [TUESDAY, '2027-03-10'];
   await Promise.all(dates.map(date => branch.menu(date)));
-  await branch.call(student, 'cancelMeal', {
+  await branch.call(student, 'cancelOwnMeals', {
     orderId: await holdWebhooks(desk, branch).buy(student, student, dates),
-    date: TUESDAY,
+    dates: [TUESDAY],
   });
   const report = async name =>
     sheetsIn(

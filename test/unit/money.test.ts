@@ -1,5 +1,7 @@
+import { SECOND } from '../../domain/common/calendar';
 import { priceGroups } from '../../domain/meals/model';
 import { moneyText, typedPrice } from '../../domain/meals/money';
+import { askGateway } from '../../functions/src/meals/payment-gateway';
 
 test.each([
   ['5,000', 'KRW', 5000],
@@ -27,4 +29,15 @@ test("amounts read in the currency's own units, grouped by price", () => {
     { count: 2, price: 5000 },
     { count: 1, price: 6000 },
   ]);
+});
+
+test('a gateway that hangs is given up on', async () => {
+  jest.useFakeTimers();
+  const outcome = askGateway(
+    { gateway: {} },
+    () => new Promise(() => {}),
+  ).catch(error => error.message);
+  await jest.advanceTimersByTimeAsync(15 * SECOND);
+  jest.useRealTimers();
+  expect(await outcome).toMatch(/timed out/);
 });

@@ -60,6 +60,7 @@ export const saveSettings: Handler<'saveSettings'> = (settings, context) =>
     );
     afterwards({
       kind: 'refundDates',
+      byName: context.caller.name,
       orderIds: orders.map(({ id }) => id),
       dates,
     });

@@ -3,7 +3,7 @@ import { refuseUnless } from '../../../domain/common/refusal';
 import { mayCancel, menuIdOf } from '../../../domain/meals/model';
 import { readOwn } from '../branch/lookups';
 import type { Handler } from '../common/context';
-import { doc, read } from '../common/store';
+import { doc, read, readAll } from '../common/store';
 import { cancelMeals, changeOrder, followUp } from './orders';
 
 async function cancellable(orderId: string, caller: User) {
@@ -27,17 +27,24 @@ export const abandonOrder: Handler<'abandonOrder'> = async (
   );
 };
 
-export const cancelMeal: Handler<'cancelMeal'> = async (
-  { orderId, date },
+export const cancelOwnMeals: Handler<'cancelOwnMeals'> = async (
+  { orderId, dates },
   context,
 ) => {
   const { branchId } = await cancellable(orderId, context.caller);
-  const menu = await read(doc('mealMenus', menuIdOf(branchId, date)));
-  refuseUnless(menu, 'noMenu', { date });
-  refuseUnless(context.now < menu.orderDeadline, 'deadlinePassed', { date });
+  const menus = await readAll(
+    dates.map(date => doc('mealMenus', menuIdOf(branchId, date))),
+  );
+  dates.forEach((date, index) =>
+    refuseUnless(
+      context.now < (menus[index]?.orderDeadline ?? 0),
+      menus[index] ? 'deadlinePassed' : 'noMenu',
+      { date },
+    ),
+  );
   await cancelMeals(
     orderId,
-    [date],
+    dates,
     { cause: 'family', byName: context.caller.name },
     context,
   );

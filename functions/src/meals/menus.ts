@@ -37,6 +37,13 @@ export const saveMenu: Handler<'saveMenu'> = (
     refuseUnless(existing || orderDeadline > now, 'deadlineInPast', {
       field: 'deadlineDate',
     });
+    const reopens =
+      existing && existing.orderDeadline <= now && now < orderDeadline;
+    refuseUnless(
+      !reopens || caller.manager || date > branchDateAt(branch, now),
+      'deadlinePassed',
+      { field: 'deadlineDate', date },
+    );
     tx.set(ref, {
       id: ref.id,
       branchId: branch.id,
@@ -59,16 +66,15 @@ export const withdrawMenu: Handler<'withdrawMenu'> = ({ date }, context) =>
     const today = branchDateAt(branch, now);
     refuseUnless(menu, 'noMenu', { date });
     refuseUnless(date >= today, 'pastDate', { date });
-    // Today's meal may have been eaten, so after its deadline only a manager gives the money back.
-    refuseUnless(
-      date > today || now < menu.orderDeadline || caller.manager,
-      'deadlinePassed',
-      { date },
-    );
+    // Today's meal may have been eaten, so after its deadline it takes a manager's reason to give the money back.
+    refuseUnless(date > today || now < menu.orderDeadline, 'deadlinePassed', {
+      date,
+    });
     tx.delete(ref);
     afterwards({
       kind: 'refundDates',
       orderIds: orders.map(({ id }) => id),
       dates: [date],
+      byName: caller.name,
     });
   });

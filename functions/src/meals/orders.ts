@@ -1,15 +1,14 @@
 import type { IsoDate } from '../../../domain/common/calendar';
-import { refuseUnless } from '../../../domain/common/refusal';
 import type { Cancellation, MealOrder } from '../../../domain/meals/model';
 import {
   changedOrder,
   needsClosing,
   type OrderChange,
 } from '../../../domain/meals/order-changes';
-import type { Context } from '../common/context';
+import type { Context, Providers } from '../common/context';
 import { eachDespiteFailures, logFailure } from '../common/failures';
 import { doc, listDue, readExisting, transact } from '../common/store';
-import type { PaymentGateway } from './payment-gateway';
+import { askGateway } from './payment-gateway';
 
 export const changeOrder = (
   orderId: string,
@@ -23,14 +22,12 @@ export const changeOrder = (
     return order;
   });
 
-async function closeAndLookUp(
-  orderId: string,
-  gateway: PaymentGateway | undefined,
-) {
+async function closeAndLookUp(orderId: string, providers: Providers) {
   try {
-    refuseUnless(gateway, 'paymentsNotSetUp');
-    await gateway.closeCheckout(orderId);
-    return (await gateway.lookUp(orderId)).chargedAmount;
+    return await askGateway(providers, async gateway => {
+      await gateway.closeCheckout(orderId);
+      return (await gateway.lookUp(orderId)).chargedAmount;
+    });
   } catch (error) {
     logFailure('Closing a checkout', error, orderId);
     return null;
@@ -38,17 +35,14 @@ async function closeAndLookUp(
 }
 
 /** Asks of the gateway whatever an order needs now. What the gateway fails at stays due, for the job. */
-export async function followUp(
-  order: MealOrder,
-  { now, providers: { gateway } }: Context,
-) {
+export async function followUp(order: MealOrder, { now, providers }: Context) {
   const orderId = order.id;
   const { refunds } = needsClosing(order, now)
     ? await changeOrder(
         orderId,
         {
           kind: 'checkoutClosed',
-          chargedAmount: await closeAndLookUp(orderId, gateway),
+          chargedAmount: await closeAndLookUp(orderId, providers),
         },
         now,
       )
@@ -57,8 +51,9 @@ export async function followUp(
     ({ refundedAt }) => refundedAt === null,
   )) {
     try {
-      refuseUnless(gateway, 'paymentsNotSetUp');
-      await gateway.refund({ orderId, refundId, amount });
+      await askGateway(providers, gateway =>
+        gateway.refund({ orderId, refundId, amount }),
+      );
       await changeOrder(orderId, { kind: 'refunded', refundId }, now);
     } catch (error) {
       logFailure('Refunding', error, refundId);

@@ -1,4 +1,7 @@
+import { withTimeout } from 'es-toolkit';
 import type { IncomingHttpHeaders } from 'node:http';
+import { SECOND } from '../../../domain/common/calendar';
+import { refuseUnless } from '../../../domain/common/refusal';
 import type { GatewayEvent } from '../../../domain/meals/model';
 
 /** A payment vendor. It knows a payment by our order's id, and every amount is in minor units. */
@@ -26,4 +29,18 @@ export interface PaymentGateway {
     refundId: string;
     amount: number;
   }): Promise<void>;
+}
+
+const PATIENCE = 15 * SECOND;
+
+/** A gateway that hangs counts as one that is down. */
+export async function askGateway<T>(
+  { gateway }: { gateway?: PaymentGateway },
+  ask: (gateway: PaymentGateway) => Promise<T>,
+) {
+  refuseUnless(gateway, 'paymentsNotSetUp');
+  const answered = new AbortController();
+  return withTimeout(() => ask(gateway), PATIENCE, {
+    signal: answered.signal,
+  }).finally(() => answered.abort());
 }

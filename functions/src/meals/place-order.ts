@@ -24,6 +24,7 @@ import {
   transact,
 } from '../common/store';
 import { changeOrder, followUp } from './orders';
+import { askGateway } from './payment-gateway';
 
 const placeOrder = (
   { studentId, meals }: CheckedInput<'orderMeals'>,
@@ -78,6 +79,7 @@ const placeOrder = (
       paymentRef: null,
       checkoutUrl: null,
       checkout: 'open',
+      lapse: 'expired',
       chargedAmount: 0,
       refunds: [],
       refundedAmount: 0,
@@ -98,21 +100,21 @@ export const orderMeals: Handler<'orderMeals'> = async (input, context) => {
   refuseUnless(caller.studentIds.includes(input.studentId), 'notFound');
   refuseUnless(gateway, 'paymentsNotSetUp');
   const { id: orderId, amount, currency } = await placeOrder(input, context);
-  const checkout = await gateway
-    .createCheckout({
+  const checkout = await askGateway({ gateway }, () =>
+    gateway.createCheckout({
       orderId,
       amount,
       currency,
       returnUrl: PAYMENT_RETURN_URL,
-    })
-    .catch(async error => {
-      logFailure('Opening a checkout', error, orderId);
-      await followUp(
-        await changeOrder(orderId, { kind: 'abandoned' }, now),
-        context,
-      );
-      throw new Refusal('gatewayDown');
-    });
+    }),
+  ).catch(async error => {
+    logFailure('Opening a checkout', error, orderId);
+    await followUp(
+      await changeOrder(orderId, { kind: 'abandoned' }, now),
+      context,
+    );
+    throw new Refusal('gatewayDown');
+  });
   await followUp(
     await changeOrder(orderId, { kind: 'checkoutOpened', ...checkout }, now),
     context,

@@ -26,9 +26,9 @@ export async function ordersOn(
 }
 
 export const refundDates = (
-  { orderIds, dates }: ChoreOf<'refundDates'>,
+  { orderIds, dates, byName }: ChoreOf<'refundDates'>,
   context: Context,
 ) =>
   eachOrFail('Refunding a withdrawn meal', orderIds, id =>
-    cancelMeals(id, dates, { cause: 'withdrawn' }, context),
+    cancelMeals(id, dates, { cause: 'withdrawn', byName }, context),
   );

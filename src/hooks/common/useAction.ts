@@ -10,12 +10,16 @@ export function useAction<Output, Input = void>(
   onDone?: (output: Output, input: Input) => void,
 ) {
   const { failure } = useWords();
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, variables } = useMutation({
     mutationFn: (input: Input) => act(input),
     onSuccess: (output, input) => onDone?.(output, input),
     onError: error => showToast(failure(error), 'error'),
   });
-  return { run: (input: Input) => mutate(input), busy: isPending };
+  return {
+    run: (input: Input) => mutate(input),
+    busy: isPending,
+    running: isPending ? variables : undefined,
+  };
 }
 
 export const useCall = <N extends CallName>(

@@ -6,6 +6,7 @@ import {
   monthOf,
   type IsoDate,
 } from '../../../domain/common/calendar';
+import { mainDish } from '../../../domain/meals/model';
 import {
   DayCard,
   DayTile,
@@ -79,7 +80,7 @@ export function KitchenScreen() {
                 <DayCard
                   key={menu.id}
                   date={menu.date}
-                  title={date(menu.date)}
+                  title={mainDish(menu.items)}
                   detail={menu.items}
                   tag={{
                     label: t('meals.count', {

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import {
   addMonths,
   type IsoDate,
   type IsoMonth,
 } from '../../../domain/common/calendar';
+import { mainDish } from '../../../domain/meals/model';
 import {
   DayTile,
   EmptyState,
@@ -13,7 +16,13 @@ import {
   Page,
   Stepper,
 } from '../../components';
-import { useBranch, useMealCalendar, useOfflineBanner } from '../../hooks';
+import {
+  useBranch,
+  useCall,
+  useMealCalendar,
+  useOfflineBanner,
+  usePaymentWindow,
+} from '../../hooks';
 import { useWords } from '../../i18n';
 import { dotted } from '../../utils';
 import { ChildSwitcher } from '../home/ChildSwitcher';
@@ -26,14 +35,31 @@ interface MealMonthProps {
   header: ReactNode;
   month: IsoMonth;
   onMonth(month: IsoMonth): void;
+  picked: IsoDate[];
+  onPick(dates: IsoDate[]): void;
 }
 
-const mainDish = (items: string) => items.split(/[,\n]/)[0];
-
-export function MealMonth({ header, month, onMonth }: MealMonthProps) {
+export function MealMonth({
+  header,
+  month,
+  onMonth,
+  picked,
+  onPick,
+}: MealMonthProps) {
   const { t, date, money } = useWords();
   const { currency } = useBranch();
-  const calendar = useMealCalendar(month);
+  const calendar = useMealCalendar(month, picked, onPick);
+  const { navigate } = useNavigation();
+  const paymentWindow = usePaymentWindow();
+  const pay = useCall('orderMeals', ({ orderId, checkoutUrl }) => {
+    calendar.select([]);
+    navigate('MealOrder', { id: orderId });
+    paymentWindow.run(checkoutUrl);
+  });
+  // The new order holds its dates before its window opens, and the bar stays until then.
+  const billed =
+    pay.running?.meals ??
+    calendar.selected.map(meal => pick(meal, ['date', 'price']));
   const { open, selected } = calendar;
   const [focus, setFocus] = useState<IsoDate>();
   const shown = calendar.data?.find(menu => menu.date === focus) ?? open[0];
@@ -89,7 +115,11 @@ export function MealMonth({ header, month, onMonth }: MealMonthProps) {
     <Page
       header={header}
       banner={useOfflineBanner(calendar)}
-      footer={selected.length > 0 && <PayBar meals={selected} />}
+      footer={
+        billed.length > 0 && (
+          <PayBar meals={billed} busy={pay.busy} onPay={pay.run} />
+        )
+      }
     >
       <ChildSwitcher />
       <PendingOrders />

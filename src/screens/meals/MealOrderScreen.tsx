@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { sumBy } from 'es-toolkit';
 import { View } from 'react-native';
 import { mayCancel, type MealOrder } from '../../../domain/meals/model';
 import {
@@ -7,6 +8,7 @@ import {
   FactRow,
   Figure,
   Found,
+  Notice,
   Page,
   PillButton,
   Row,
@@ -51,7 +53,19 @@ function NextSteps({ order }: { order: MealOrder }) {
         label={t('common.tryAgain')}
         onPress={() => {
           selectStudent(order.studentId);
-          navigate('Tabs', { screen: 'Meals' }, { pop: true });
+          navigate(
+            'Tabs',
+            {
+              screen: 'Meals',
+              params: {
+                retry: {
+                  studentId: order.studentId,
+                  dates: order.lines.map(({ date }) => date),
+                },
+              },
+            },
+            { pop: true },
+          );
         }}
       />
     );
@@ -87,13 +101,25 @@ export function MealOrderScreen({ route }: ScreenProps<'MealOrder'>) {
   const source = useOrder(route.params.id);
   const { timezone } = useBranch(source.data?.branchId);
   const banner = useOfflineBanner(source);
-  const explanation = ({ status, checkout, chargedAmount }: MealOrder) => {
+  const member = useMember();
+  const explanation = (order: MealOrder) => {
+    const { status, checkout, chargedAmount } = order;
     if (status === 'cancelled' || status === 'failed') {
       return chargedAmount > 0
         ? 'charged'
         : checkout === 'over'
           ? 'notCharged'
           : 'unchecked';
+    }
+    if (
+      status === 'pending' &&
+      checkout === 'open' &&
+      order.payerId !== member.id
+    ) {
+      return 'othersPaying';
+    }
+    if (status === 'paid' && !mayCancel(member, order)) {
+      return 'othersPaid';
     }
     return checkout === 'unconfirmed' ? checkout : status;
   };
@@ -108,6 +134,10 @@ export function MealOrderScreen({ route }: ScreenProps<'MealOrder'>) {
               title={t(`meals.status.${order.status}`)}
               hint={t(`meals.explained.${explanation(order)}`)}
             >
+              {order.status === 'cancelled' &&
+                (order.lapse === 'expired' || order.lapse === 'mealGone') && (
+                  <Notice text={t(`meals.lapse.${order.lapse}`)} />
+                )}
               <NextSteps order={order} />
             </EmptyState>
           </View>
@@ -124,6 +154,15 @@ export function MealOrderScreen({ route }: ScreenProps<'MealOrder'>) {
               label={t('meals.ordered')}
               value={dateAndTime(order.createdAt, timezone)}
             />
+            <FactRow
+              label={t('meals.payer')}
+              value={
+                {
+                  [order.studentId]: order.studentName,
+                  [member.id]: member.name,
+                }[order.payerId] ?? t('roles.parent')
+              }
+            />
             {order.refunds.map(({ id, amount, refundedAt }) => (
               <FactRow
                 key={id}
@@ -134,6 +173,19 @@ export function MealOrderScreen({ route }: ScreenProps<'MealOrder'>) {
                 value={refundedAt ? dateAndTime(refundedAt, timezone) : ''}
               />
             ))}
+            {order.refunds.length > 0 && (
+              <FactRow
+                label={t('meals.stillOrdered')}
+                value={dotted(
+                  t('meals.count', { count: order.heldDates.length }),
+                  money(
+                    order.chargedAmount -
+                      sumBy(order.refunds, ({ amount }) => amount),
+                    order.currency,
+                  ),
+                )}
+              />
+            )}
             {order.chargedAmount > 0 && order.paymentRef ? (
               <FactRow label={t('meals.reference')} value={order.paymentRef} />
             ) : null}

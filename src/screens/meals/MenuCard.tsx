@@ -3,6 +3,7 @@ import type { MealMenu, MealOrder } from '../../../domain/meals/model';
 import { Card, PillButton, Row, Stack, Text } from '../../components';
 import { useBranch, useClock } from '../../hooks';
 import { useWords } from '../../i18n';
+import { dotted } from '../../utils';
 
 export function MenuCard({
   menu,
@@ -15,6 +16,11 @@ export function MenuCard({
   const { navigate } = useNavigation();
   const { currency, timezone } = useBranch();
   const closed = useClock(now => now >= menu.orderDeadline);
+  const bought = order?.lines.find(
+    line =>
+      line.date === menu.date &&
+      (line.price !== menu.price || line.items !== menu.items),
+  );
   return (
     <Card>
       <Stack gap="xs">
@@ -28,6 +34,13 @@ export function MenuCard({
             time: dateAndTime(menu.orderDeadline, timezone),
           })}
         </Text>
+        {bought && (
+          <Text size="small" tone="warning">
+            {t('meals.changedSince', {
+              bought: dotted(bought.items, money(bought.price, currency)),
+            })}
+          </Text>
+        )}
       </Stack>
       {order && (
         <PillButton

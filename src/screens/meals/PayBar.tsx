@@ -1,45 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
-import { pick } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import {
-  priceGroups,
-  totalPrice,
-  type MealMenu,
-} from '../../../domain/meals/model';
+import type { CallInput } from '../../../domain/calls';
+import { priceGroups, totalPrice } from '../../../domain/meals/model';
 import { Card, PillButton, Row, Stack, Text } from '../../components';
-import {
-  useBranch,
-  useCall,
-  useOffline,
-  usePaymentWindow,
-  useStudent,
-} from '../../hooks';
+import { useBranch, useOffline, useStudent } from '../../hooks';
 import { useWords } from '../../i18n';
-import { useColors } from '../../themes';
-import { dotted, givenName } from '../../utils';
+import { space, useColors } from '../../themes';
+import { givenName } from '../../utils';
 
-export function PayBar({ meals }: { meals: MealMenu[] }) {
+interface PayBarProps extends Pick<CallInput<'orderMeals'>, 'meals'> {
+  busy: boolean;
+  onPay(order: CallInput<'orderMeals'>): void;
+}
+
+export function PayBar({ meals, busy, onPay }: PayBarProps) {
   const { t, money } = useWords();
-  const { navigate } = useNavigation();
   const { raised } = useColors();
   const { currency } = useBranch();
   const student = useStudent();
   const offline = useOffline();
-  const paymentWindow = usePaymentWindow();
-  const pay = useCall('orderMeals', ({ orderId, checkoutUrl }) => {
-    navigate('MealOrder', { id: orderId });
-    paymentWindow.run(checkoutUrl);
-  });
-  const terms = priceGroups(meals).map(
-    ({ count, price }) => `${count} × ${money(price, currency)}`,
-  );
   return (
     <Card style={{ backgroundColor: raised }}>
       <Row>
-        <Stack fill aria-live="polite">
-          <Text size="small" tone="muted" numberOfLines={3}>
-            {dotted(givenName(student.name), terms.join(' + '))}
-          </Text>
+        <Stack fill accessible aria-live="polite">
+          <Row wrap style={styles.terms}>
+            {priceGroups(meals).map(({ count, price }, index) => (
+              <Text
+                key={price}
+                size="small"
+                tone="muted"
+              >{`${index ? '+' : `${givenName(student.name)} ·`} ${count} × ${money(price, currency)}`}</Text>
+            ))}
+          </Row>
           <Text size="title" weight="bold">
             {money(totalPrice(meals), currency)}
           </Text>
@@ -47,14 +38,9 @@ export function PayBar({ meals }: { meals: MealMenu[] }) {
         <View style={styles.button}>
           <PillButton
             label={t('meals.pay')}
-            busy={pay.busy}
+            busy={busy}
             disabled={offline}
-            onPress={() =>
-              pay.run({
-                studentId: student.id,
-                meals: meals.map(meal => pick(meal, ['date', 'price'])),
-              })
-            }
+            onPress={() => onPay({ studentId: student.id, meals })}
           />
         </View>
       </Row>
@@ -67,4 +53,7 @@ export function PayBar({ meals }: { meals: MealMenu[] }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 104 } });
+const styles = StyleSheet.create({
+  terms: { rowGap: 0, columnGap: space.xs },
+  button: { minWidth: 96 },
+});
