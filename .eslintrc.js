@@ -71,7 +71,12 @@ module.exports = {
       files: ['*.ts', '*.tsx'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
-    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    {
+      // One function writes the log, and keeps personal data out of it.
+      files: ['src/**', 'domain/**', 'functions/src/**'],
+      excludedFiles: 'functions/src/common/failures.ts',
+      rules: { 'no-console': 'error', ...without('firebase-functions/logger') },
+    },
     { files: ['domain/**'], rules: without('firebase*', 'react*') },
     {
       files: ['src/services/**'],

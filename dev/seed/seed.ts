@@ -11,7 +11,7 @@ import { seedMentoring } from './mentoring';
 import { SAMPLE_PASSWORD as password, studentName } from './people';
 
 /** Two branches with four weeks behind them, made by the real server code. */
-export async function seed(now: number) {
+export async function seed(now: number, timezone = moment.tz.guess()) {
   const openedAt = now - 28 * DAY;
   const then = contextAt(openedAt);
   const hours = { openTime: '08:00', lateAfter: '09:00' };
@@ -21,7 +21,7 @@ export async function seed(now: number) {
         settings: {
           ...hours,
           name: 'Riverside branch',
-          timezone: moment.tz.guess(),
+          timezone,
           manager: 'Eunji Han',
         },
         managerLogin: 'manager',

@@ -49,7 +49,7 @@ export const optional = <T>(field: z.ZodType<T, string>) =>
     .transform(value => (value?.trim() ? value : null))
     .pipe(field.nullable());
 
-export const documentId = z.string().regex(/^[A-Za-z0-9][\w:-]{0,127}$/);
+export const documentId = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9:-]{0,127}$/);
 
 export const personName = line(60);
 

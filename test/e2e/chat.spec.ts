@@ -1,4 +1,4 @@
-import { delay, sortBy } from 'es-toolkit';
+import { chunk, delay, range, sortBy } from 'es-toolkit';
 import { rmSync, writeFileSync } from 'node:fs';
 import { originOf } from '../../dev/addresses';
 import { writeMessage } from '../../dev/functions/owners-writes';
@@ -274,4 +274,26 @@ test('after the server ends a sign-in, unsent messages go out when their writer 
   await app.shows('Please sign in again.');
   await app.signIn(parent);
   await expect.poll(sent).toEqual(['Still here']);
+});
+
+test('200 messages arrive once each and in order, through cuts and restarts', async ({
+  branch,
+  phone,
+}) => {
+  test.slow();
+  const { app, sent } = await inRoom(branch, phone);
+  const texts = range(200).map(number => `No. ${number}`);
+  for (const [round, some] of chunk(texts, 20).entries()) {
+    await (round % 2 ? app.goOffline() : app.goOnline());
+    for (const text of some) {
+      await app.locator('textarea').fill(text);
+      await app.locator('[aria-label=Send]').dispatchEvent('click');
+    }
+    await app.shows(some.at(-1));
+    await app.goOnline();
+    await app.reload();
+    await app.press(/^Chat/);
+    await app.press(/^Jiho Park/);
+  }
+  await expect.poll(sent, { timeout: 90_000 }).toEqual(texts);
 });

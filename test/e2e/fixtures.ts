@@ -1,8 +1,9 @@
-import { test as base, expect } from '@playwright/test';
-import { HOST } from '../../dev/addresses';
+import { expect, test as base } from '@playwright/test';
+import { HOST, PROJECT_ID } from '../../dev/addresses';
 import { connectAdmin } from '../../dev/functions/in-process';
 import { openBranch } from '../support/branch';
 import { asPhone, PHONE } from '../support/chromium';
+import { missingIndexes } from '../support/indexes';
 import { noonZone } from '../support/times';
 
 connectAdmin();
@@ -17,7 +18,7 @@ export const test = base.extend({
   branch: async ({}, provide) =>
     provide(await openBranch({ timezone: noonZone() })),
 
-  /** Opens the app on a new phone. A console error or a request to an outside host fails the test. */
+  /** Opens the app on a new phone. A console error, a request to an outside host or a query with no index fails the test. */
   async phone({ browser }, provide, testInfo) {
     const pages = [];
     const faults = [];
@@ -61,6 +62,6 @@ export const test = base.extend({
       }
       await page.context().close();
     }
-    expect(faults).toEqual([]);
+    expect([...faults, ...(await missingIndexes(PROJECT_ID))]).toEqual([]);
   },
 });

@@ -1,4 +1,4 @@
-import { keyBy, mapValues } from 'es-toolkit';
+import { keyBy, mapValues, sortBy } from 'es-toolkit';
 import { getAuth } from 'firebase-admin/auth';
 import { finishChores } from '../../functions/src/chores';
 import { openBranch, stored, storedWhere } from '../support/branch';
@@ -263,11 +263,10 @@ describe('seats, badges and terminals', () => {
           badge: '77',
         });
       }
-      const [{ id }] = await storedWhere(
-        'terminalEvents',
-        'at',
-        new Date(seoul('08:50')),
-      );
+      const { id } = sortBy(
+        await storedWhere('terminalEvents', 'badge', '77'),
+        ['at'],
+      )[2];
       await manage('assignHeldBadge', { ...student, eventId: id });
       expect([
         (await day()).studyMinutes,

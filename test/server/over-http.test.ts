@@ -1,9 +1,11 @@
+import { delay } from 'es-toolkit';
 import {
   createUserWithEmailAndPassword,
   signInWithCustomToken,
 } from 'firebase/auth';
 import { spawnSync } from 'node:child_process';
-import { doc } from '../../functions/src/common/store';
+import { SECOND } from '../../domain/common/calendar';
+import { operatorResetCode } from '../../functions/src/auth/reset';
 import { openBranch, PASSWORD, storedWhere, unique } from '../support/branch';
 import { closeClients, connectClient, postEvents } from '../support/client';
 import { verdictOf, withSharedDatabase } from '../support/database';
@@ -133,15 +135,44 @@ test('an Auth account made without a code reads nothing and calls nothing', asyn
   );
 });
 
-test("a removed teacher's fresh token is refused at the next read and the next call", async () => {
-  const teacher = await branch.teacher();
-  const client = await connectClient(teacher);
-  expect(await verdictOf(client.read('students', student.id))).toBe('allowed');
-  await doc('users', teacher.id).update({ active: false });
-  expect(await verdictOf(client.read('students', student.id))).toBe(
-    'permission-denied',
-  );
-  expect(await verdictOf(client.call('enrollStudent', { name: 'X' }))).toBe(
+test.each([
+  [
+    'a removed teacher',
+    () => branch.teacher(),
+    ({ id }) => branch.call(branch.manager, 'removeMember', { memberId: id }),
     'signedOut',
-  );
-});
+  ],
+  [
+    'an unlinked parent',
+    () => branch.parentOf(student),
+    ({ id }) =>
+      branch.call(branch.manager, 'unlinkParent', { ...student, parentId: id }),
+    'cannotChat',
+  ],
+  [
+    'a member whose password was reset',
+    () => branch.parentOf(student),
+    async ({ login }) => {
+      await delay(SECOND);
+      await branch.call(null, 'redeemResetCode', {
+        login,
+        code: await operatorResetCode({ login }, Date.now()),
+        newPassword: PASSWORD,
+      });
+    },
+    'signedOut',
+  ],
+])(
+  'the fresh token of %s is refused at the next read and the next call',
+  async (_, newMember, end, refusal) => {
+    const member = await newMember();
+    const client = await connectClient(member);
+    const verdicts = async () => [
+      await verdictOf(client.read('students', student.id)),
+      await verdictOf(client.call('openRoom', { otherId: branch.manager.id })),
+    ];
+    expect(await verdicts()).toEqual(['allowed', 'allowed']);
+    await end(member);
+    expect(await verdicts()).toEqual(['permission-denied', refusal]);
+  },
+);

@@ -6,13 +6,13 @@ import { deviceTokenId } from '../../domain/push/model';
 import { doc, newId } from '../../functions/src/common/store';
 
 /** A stand-in server of this file's own, with the providers that reach it. */
-export function withStandIns() {
+export function withStandIns(before = beforeEach, after = afterEach) {
   const desk = {};
-  beforeEach(async () => {
+  before(async () => {
     Object.assign(desk, await startStandIns(0));
     desk.providers = standInProviders(desk.origin);
   });
-  afterEach(() => desk.stop());
+  after(() => desk.stop());
 
   desk.register = async ({ id: userId }, language = 'en', token = newId()) => {
     const device = {

@@ -6,14 +6,21 @@ import { codeOf, Refusal } from '../../../domain/common/refusal';
  * because a vendor's may quote an address, a code or a person's text.
  */
 export function logFailure(task: string, error: unknown, id?: string) {
-  const { name, stack = '' } = error instanceof Error ? error : new Error();
+  const {
+    name,
+    message,
+    stack = '',
+  } = error instanceof Error ? error : new Error();
   write({
     severity: 'ERROR',
     message: `${task} failed`,
     id,
     kind: error instanceof Refusal ? error.reason : name,
     code: codeOf(error),
-    frames: stack.split('\n').filter(frame => /^\s+at .+:\d+\)?$/.test(frame)),
+    frames: stack
+      .replace(message, '')
+      .split('\n')
+      .filter(frame => /^\s+at .+:\d+\)?$/.test(frame)),
   });
 }
 
