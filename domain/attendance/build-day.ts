@@ -131,7 +131,7 @@ export function buildDay(
       sessions,
       doubts,
       needsLook: doubts.length > 0,
-      corrected: corrections.some(({ kind }) => kind !== 'confirm'),
+      corrected: corrections.some(({ before, after }) => before ?? after),
       attendance: attendanceOf(sessions[0], frame, now),
       ...totalsOf(sessions),
     },

@@ -14,9 +14,9 @@ interface Step extends Tap {
 export const tapKey = ({ direction, at }: Tap) => `${at}${direction}`;
 
 function manualSteps(correction: Correction): Step[] {
-  const { before, after } = correction;
+  const { kind, before, after } = correction;
   const open = [after, before].find(span => span?.outAt === null);
-  return open
+  return open || kind === 'leave'
     ? [
         {
           direction: open === after ? 'in' : 'out',
@@ -60,7 +60,7 @@ export function replayTaps(
       open &&
       (direction === 'in' ||
         open.source === 'manual' ||
-        open.inAt <= correction.before!.inAt)
+        open.inAt <= (correction.before?.inAt ?? at))
     ) {
       leave(open, at);
       accepted = undefined;

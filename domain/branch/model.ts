@@ -49,6 +49,8 @@ export interface Student {
     on: IsoDate;
     badge: string;
   } | null;
+  /** Someone was unlinked or uninvited, so an import must not invite this family again. */
+  familyEdited: boolean;
   /** The password reset codes that managers have issued, newest last. */
   resets: { byName: string; at: number }[];
   hasAttended: boolean;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Contact, Role } from '../auth/model';
 import { contactFields, optional, personName } from '../common/fields';
 import type { Reason, RefusalFacts } from '../common/refusal';
 import { badgeNumber, seatLabel } from './fields';
@@ -22,7 +23,10 @@ export const rosterEntry = z.object({
 export type RosterEntry = z.output<typeof rosterEntry>;
 
 export type RowVerdict =
-  | { result: 'new' | 'enrolled'; newParents: number }
+  | {
+      result: 'new' | 'enrolled';
+      invites: (Contact & { name: string; role: Role })[];
+    }
   | { result: 'problem'; reason: Reason; facts: RefusalFacts };
 
 export interface ImportRow {

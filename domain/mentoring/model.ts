@@ -5,6 +5,7 @@ import { HOUR, MINUTE, wholeSeconds } from '../common/calendar';
 export const SESSION_LENGTH = 30 * MINUTE;
 export const MAX_OPEN_REQUESTS = 3;
 export const MAX_SLOTS = 3;
+export const MAX_DAYS_AHEAD = 90;
 const CANCEL_NOTICE = 2 * HOUR;
 
 export const SESSION_TYPES = ['mentoring', 'clinic'] as const;
@@ -52,17 +53,15 @@ export interface SessionRequest {
   dueAt: number | null;
 }
 
-export function dueAtOf({
-  status,
-  confirmedAt,
-  preferredSlots,
-  proposal,
-}: SessionRequest) {
-  if (status === 'requested') {
-    return Math.max(...preferredSlots, proposal?.at ?? 0);
-  }
-  return status === 'confirmed' ? confirmedAt! + SESSION_LENGTH : null;
-}
+/** When its session is over, or its last preferred time has passed. */
+export const endOf = ({ confirmedAt, preferredSlots }: SessionRequest) =>
+  confirmedAt ? confirmedAt + SESSION_LENGTH : Math.max(...preferredSlots);
+
+/** A proposal keeps a request going until its own time. */
+export const dueAtOf = (request: SessionRequest) =>
+  ONGOING.includes(request.status)
+    ? (request.proposal?.at ?? endOf(request))
+    : null;
 
 /** The time that a request is listed under. */
 export const startOf = ({

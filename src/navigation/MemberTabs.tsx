@@ -48,7 +48,8 @@ export function MemberTabs() {
         },
         {
           name: 'More',
-          unread: useAnnouncementNews().unread + useOngoingRequests().waiting,
+          unread:
+            useAnnouncementNews().allUnread + useOngoingRequests().waiting,
           position: 'RIGHT',
           icon: 'ellipsis',
           component: MoreScreen,

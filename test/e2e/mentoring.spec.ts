@@ -22,11 +22,7 @@ test('check 11: a fourth open request is blocked, with an explanation', async ({
   await app.shows(/must fit between 08:00 and 22:00/);
   await app.enter({ 'Time 2': '19:00' });
   await app.press('Send request');
-  await app.shows(
-    'Requested · 3 of 3',
-    'Physics clinic',
-    /17:00, or 1 other time$/,
-  );
+  await app.shows('Requested · 3 of 3', 'Physics clinic', /17:00\s.*19:00$/);
   await app.press('New request');
   await app.shows(/^You can have 3 open requests/);
   await expect(app.button('Send request')).toBeDisabled();

@@ -20,18 +20,18 @@ const STRINGS = { en: flattenObject(en), ko: flattenObject(ko) };
 const LONG =
   '겨울방학 특별 집중 학습 프로그램 운영 안내 and its unusually long English name';
 
-// SCREENS=all takes every pairing of theme, language and width.
-const LOOKS =
+const LOOKS = ['dark', 'light'].flatMap(theme =>
+  ['en', 'ko'].flatMap(language =>
+    [320, 430].map(width => ({ theme, language, width })),
+  ),
+);
+
+// Each tour takes one look, and between them they take all. SCREENS=all gives each tour every look.
+let toursSoFar = 0;
+const nextLooks = () =>
   process.env.SCREENS === 'all'
-    ? ['dark', 'light'].flatMap(theme =>
-        ['en', 'ko'].flatMap(language =>
-          [320, 430].map(width => ({ theme, language, width })),
-        ),
-      )
-    : [
-        { theme: 'dark', language: 'ko', width: 430 },
-        { theme: 'light', language: 'en', width: 320 },
-      ];
+    ? LOOKS
+    : [LOOKS[(3 * toursSoFar++ + 5) % LOOKS.length]];
 
 async function noData(branch, role) {
   const make = {
@@ -130,7 +130,7 @@ for (const [prepare, tours] of [
   [longText, FULL_TOURS],
 ]) {
   for (const [role, tour] of Object.entries(tours)) {
-    for (const { width, ...preferences } of LOOKS) {
+    for (const { width, ...preferences } of nextLooks()) {
       const look = [
         role,
         prepare.name,
@@ -188,6 +188,7 @@ for (const [prepare, tours] of [
               path: `${testInfo.project.outputDir}/screens/${look}-${String(number).padStart(2, '0')}-${step}.png`,
             });
             const { violations } = await new AxeBuilder({ page: app })
+              .options({ resultTypes: ['violations'] })
               .setLegacyMode()
               .analyze();
             const serious = violations.filter(

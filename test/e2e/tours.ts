@@ -22,7 +22,7 @@ export const FULL_TOURS = {
   parent: `announcements.latest, <, meals.underWay, <, meals.orders, meals.status.paid, <, <, tabs.Chat, Maximilian, <, ${FAMILY}, account.linkedStudents, auth.addChild`,
   teacher: [
     'members.enroll, <, review.count_other, attendance.noExit, corrections.add, x, review.assign, Alexandria, x, <',
-    'Alexandria, tabs.Stats, <, <, tabs.Meals, next.month, kitchen.add, <',
+    'Alexandria, tabs.Stats, <, <, tabs.Meals, next.month, kitchen.add, <, tabs.Home',
     STAFF,
     'announcements.title, announcements.new, files.attach, x, <, <, mentoring.title, mentoring.propose, x, mentoring.decline',
   ].join(', '),

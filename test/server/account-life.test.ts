@@ -92,6 +92,7 @@ describe('a forgotten password', () => {
   });
 
   test("a manager's code for a student is recorded, and there is none for a parent", async () => {
+    await Promise.all(range(5).map(() => reset('AAAAAAAA')));
     const { code } = await branch.call(
       branch.manager,
       'issueResetCode',

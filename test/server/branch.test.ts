@@ -180,6 +180,20 @@ describe('members', () => {
     ]).toEqual([100, 60]);
   });
 
+  test.each([
+    ['out 09:20', 30],
+    ['out 09:20, in 10:00', 50],
+  ])(
+    '"%s", uploaded after a removal at 10:20, gives %i minutes',
+    async (taps, minutes) => {
+      await branch.tap(student, 'in 08:50');
+      await manage('removeMember', { memberId: student.id });
+      branch.now = seoul('23:00');
+      await branch.tap(student, taps);
+      expect((await day()).studyMinutes).toBe(minutes);
+    },
+  );
+
   test('erasing a removed student leaves only the payment, without their name', async () => {
     await withPlans();
     await branch.tap(student, 'in 08:50');

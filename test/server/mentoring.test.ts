@@ -142,3 +142,36 @@ test('the job marks finished sessions done, and declines a request once its prop
     await statusesAt('18:00'),
   ]).toEqual(['confirmed,requested', 'done,requested', 'done,declined']);
 });
+
+test('a session that is being moved outlasts its old time, and a passed proposal is dropped', async () => {
+  const [moved, open] = [
+    await branch.session(student, teacher),
+    await branch.request(student, ['21:00']),
+  ];
+  await propose(moved, '19:00');
+  await propose(open, '10:00');
+  branch.now = at('17:00');
+  await endPastRequests(branch.context());
+  await accept(moved, '19:00');
+  expect([await state(moved), await state(open)]).toMatchObject([
+    { confirmedAt: at('19:00') },
+    { status: 'requested', proposal: null },
+  ]);
+});
+
+test("a manager can cancel an absent teacher's session, and a held one is never cancelled", async () => {
+  const [held, later] = [
+    await branch.session(student, teacher),
+    await branch.session(student, teacher, '20:00'),
+  ];
+  branch.now = at('16:32');
+  await branch.call(branch.manager, 'declineSession', {
+    ...later,
+    reason: 'Ill',
+  });
+  await branch.call(branch.manager, 'removeMember', { memberId: teacher.id });
+  expect([await state(held), await state(later)]).toMatchObject([
+    { status: 'done' },
+    { status: 'cancelled', declineReason: 'Ill' },
+  ]);
+});

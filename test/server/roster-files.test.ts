@@ -196,3 +196,49 @@ test('reports give each day and each payment, and a name such as =1+1 stays text
     ['Status', 'Cancelled', 'Paid'],
   ]);
 });
+
+test("a parent's column is never taken for the student's", async () => {
+  expect(
+    await entriesIn(
+      'a.csv',
+      '학생,,보호자,\n이름,카드번호,이름,연락처\n김민준,1,이하나,010-3333-4444',
+    ),
+  ).toMatchObject([{ phone: null, parents: ENTRY.parents }]);
+  expect(
+    await verdictOf(
+      preview('a.csv', 'Name,Badge,Parent name,Phone\nA,1,B,010-3333-4444'),
+    ),
+  ).toBe('rosterWhoseContact');
+});
+
+test("a corrected number cancels the wrong one's code, and an unlinked parent is not invited again", async () => {
+  const codes = () => storedWhere('invitations', 'role', 'parent');
+  await importFile(CLEAN.replace('4444', '0000'));
+  await importFile(CLEAN);
+  expect(await codes()).toMatchObject([{ phone: '+821033334444' }]);
+  const [code] = await codes();
+  const parent = await branch.join(code);
+  for (const step of ['removeMember', 'eraseMember']) {
+    await branch.call(branch.manager, step, { memberId: parent.id });
+  }
+  await importFile(CLEAN);
+  expect(await codes()).toEqual([]);
+});
+
+test('an old or re-saved file doubles nobody', async () => {
+  const reasonFor = async text =>
+    (await preview('a.csv', text)).rows[0].verdict.reason;
+  await importFile(CLEAN);
+  expect(await reasonFor(CLEAN.replace('0012', '12'))).toBe(
+    'knownByOtherBadge',
+  );
+  const [{ id }] = await storedWhere('students', 'branchId', branch.id);
+  await branch.call(branch.manager, 'saveStudent', {
+    studentId: id,
+    name: ENTRY.name,
+    badge: '99',
+  });
+  expect(await reasonFor(CLEAN)).toBe('knownByOtherBadge');
+  await branch.call(branch.manager, 'removeMember', { memberId: id });
+  expect(await reasonFor(CLEAN)).toBe('formerStudent');
+});

@@ -107,9 +107,15 @@ export const redeemResetCode: Handler<'redeemResetCode'> = async (
   { login, code, newPassword },
   { address, now },
 ) => {
+  // A code that is handed over starts a new count, so that a classmate's guesses cannot spoil it.
+  const counted = [
+    'reset',
+    login,
+    (await read(codeDoc(login, 'handedOver')))?.code ?? '',
+  ];
   const limits = [
-    { key: ['reset', login, address], tries: 5 },
-    { key: ['reset', login], tries: 15 },
+    { key: [...counted, address], tries: 5 },
+    { key: counted, tries: 15 },
   ];
   const userId = await limitGuesses(limits, 'resetCodeWrong', now, () =>
     transact(async tx => {

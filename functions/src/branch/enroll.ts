@@ -63,6 +63,7 @@ export function writeEnrollment(
     seat: seat?.label ?? null,
     active: true,
     transfer: null,
+    familyEdited: false,
     resets: [],
     hasAttended: false,
     live: null,

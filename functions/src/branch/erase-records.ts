@@ -1,33 +1,29 @@
+import type { Query } from 'firebase-admin/firestore';
+import type { CollectionName } from '../../../domain/collections';
 import type { ChoreOf } from '../../../domain/common/chore';
 import { eachOrFail } from '../common/failures';
 import { collection, deleteAll } from '../common/store';
 
-/** Erases a student's attendance at one branch. Payments, and earlier branches' days, stay without the name. */
+/** Erases a student's attendance at one branch, whose payments stay without the name. An earlier branch keeps its own records. */
 export async function eraseRecords({
   studentId,
   branchId,
 }: ChoreOf<'eraseRecords'>) {
+  const about = <N extends CollectionName>(name: N) =>
+    collection(name).where('studentId', '==', studentId);
+  const updateAll = async (query: Query<object>, change: object) =>
+    eachOrFail('Erasing', (await query.select().get()).docs, ({ ref }) =>
+      ref.update({ ...change }),
+    );
   for (const name of [
     'dailyStats',
     'attendanceSessions',
     'terminalEvents',
   ] as const) {
-    await deleteAll(
-      collection(name)
-        .where('studentId', '==', studentId)
-        .where('branchId', '==', branchId),
-    );
+    await deleteAll(about(name).where('branchId', '==', branchId));
   }
-  for (const [name, change] of [
-    ['mealOrders', {}],
-    ['dailyStats', { needsLook: false }],
-  ] as const) {
-    const { docs } = await collection(name)
-      .where('studentId', '==', studentId)
-      .select()
-      .get();
-    await eachOrFail('Erasing a name', docs, ({ ref }) =>
-      ref.update({ ...change, studentName: '' }),
-    );
-  }
+  await updateAll(about('mealOrders').where('branchId', '==', branchId), {
+    studentName: '',
+  });
+  await updateAll(about('dailyStats'), { needsLook: false });
 }

@@ -74,7 +74,7 @@ export async function openFamily(tx: Transaction, studentId: string) {
   };
 }
 
-/** Unlinks a parent from their children at the manager's branch: one, or with no id all. */
+/** Unlinks a parent from their children at the manager's branch: one, or with no id all. Gives the children that are left. */
 export async function unlink(
   tx: Transaction,
   manager: User,
@@ -96,8 +96,10 @@ export async function unlink(
       )
     ).flat(),
   );
-  gone.forEach(({ id }) =>
-    tx.delete(doc('parentLinks', parentLinkId(parentId, id))),
-  );
+  for (const { id } of gone) {
+    tx.delete(doc('parentLinks', parentLinkId(parentId, id)));
+    patch(tx, doc('students', id), { familyEdited: true });
+  }
   tx.set(doc('users', parentId), withChildren(parent, kept));
+  return kept;
 }

@@ -35,16 +35,15 @@ export async function openLeaving(
   return () => {
     freeSeat(tx, student);
     for (const day of days) {
-      const last = book.stored(day)?.sessions.at(-1);
       const { closed, closesAt } = frameOf(branch, day.date);
-      if (last?.status === 'open' && now < closesAt) {
-        const { inAt } = last;
+      if (now < closesAt) {
+        // Noted with no session open too, since a terminal may yet upload one.
         book.rebuild(day, {
           corrections: [
             {
               kind: 'leave',
-              before: { inAt, outAt: null },
-              after: { inAt, outAt: Math.max(inAt, now) },
+              before: null,
+              after: null,
               settles: [],
               reason: '',
               authorId: by.id,
@@ -53,7 +52,7 @@ export async function openLeaving(
             },
           ],
         });
-      } else if (last || (!closed && now >= closesAt)) {
+      } else if (book.stored(day) || !closed) {
         book.rebuild(day);
       }
     }

@@ -35,7 +35,10 @@ export const setManager: Handler<'setManager'> = (
 export const unlinkParent: Handler<'unlinkParent'> = (
   { parentId, studentId },
   { caller },
-) => transact(tx => unlink(tx, caller, parentId, studentId));
+) =>
+  transact(async tx => {
+    await unlink(tx, caller, parentId, studentId);
+  });
 
 async function endEnrollment(
   tx: Transaction,
@@ -75,17 +78,27 @@ export const removeMember: Handler<'removeMember'> = ({ memberId }, context) =>
   transactWithChores(context, async (tx, afterwards) => {
     const member = await readExisting(doc('users', memberId), tx);
     if (member.role === 'parent') {
-      return unlink(tx, context.caller, memberId);
+      const childrenElsewhere = await unlink(tx, context.caller, memberId);
+      if (childrenElsewhere.length > 0) {
+        return;
+      }
+    } else {
+      refuseUnless(
+        member.active && member.branchId === context.caller.branchId,
+        'notFound',
+      );
+      await (member.role === 'teacher'
+        ? leaveStaff(tx, afterwards, member)
+        : endEnrollment(tx, afterwards, memberId, context));
     }
-    refuseUnless(
-      member.active && member.branchId === context.caller.branchId,
-      'notFound',
-    );
-    await (member.role === 'teacher'
-      ? leaveStaff(tx, afterwards, member)
-      : endEnrollment(tx, afterwards, memberId, context));
     endSignIn(tx, afterwards, member, context.now);
-    patch(tx, doc('users', memberId), { active: false, manager: false });
+    const { branchId } = context.caller;
+    patch(tx, doc('users', memberId), {
+      active: false,
+      manager: false,
+      branchId,
+      branchIds: [branchId],
+    });
   });
 
 export const eraseMember: Handler<'eraseMember'> = ({ memberId }, context) =>

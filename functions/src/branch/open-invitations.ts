@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import type { User } from '../../../domain/auth/model';
 import { refuseUnless } from '../../../domain/common/refusal';
 import { contactFrom } from '../auth/contact';
@@ -57,6 +57,9 @@ export const cancelInvitation: Handler<'cancelInvitation'> = (
     const invitations = await codesOf(memberId, caller, tx);
     refuseUnless(invitations.length > 0, 'notFound');
     cancelInvitations(tx, invitations);
+    compact(invitations.map(({ studentId }) => studentId)).forEach(id =>
+      patch(tx, doc('students', id), { familyEdited: true }),
+    );
   });
 
 export const resendInvitation: Handler<'resendInvitation'> = async (

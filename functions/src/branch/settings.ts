@@ -1,9 +1,14 @@
 import { pick } from 'es-toolkit';
-import { branchDateAt, isClosedOn } from '../../../domain/branch/hours';
+import {
+  branchDateAt,
+  frameOf,
+  isClosedOn,
+} from '../../../domain/branch/hours';
 import {
   withSettings,
   type BranchSettings,
 } from '../../../domain/branch/settings';
+import { refuseUnless } from '../../../domain/common/refusal';
 import { menuIdOf } from '../../../domain/meals/model';
 import { isLostToClosing, startOf } from '../../../domain/mentoring/model';
 import { transactWithChores } from '../chores';
@@ -18,11 +23,20 @@ async function weigh(
   { caller, now }: MemberContext,
   tx?: Transaction,
 ) {
-  const branch = withSettings(await branchOf(caller, tx), settings, now);
+  const before = await branchOf(caller, tx);
+  const branch = withSettings(before, settings, now);
+  const today = branchDateAt(branch, now);
+  // Once today has closed, its absences are written.
+  refuseUnless(
+    now < frameOf(branch, today).closesAt ||
+      isClosedOn(before, today) === isClosedOn(branch, today),
+    'pastDate',
+    { date: today },
+  );
   const coming = await list(
     collection('mealMenus')
       .where('branchId', '==', branch.id)
-      .where('date', '>=', branchDateAt(branch, now)),
+      .where('date', '>=', today),
     tx,
   );
   const dates = coming

@@ -1,5 +1,6 @@
 import type { ChoreOf } from '../../../domain/common/chore';
 import {
+  endOf,
   isLostToClosing,
   isOpenFor,
   ONGOING,
@@ -23,17 +24,19 @@ const review = (
   decide: (request: SessionRequest) => RequestChange | null,
 ) =>
   eachOrFail('Ending a request', requests.filter(decide), ({ id }) =>
-    changeRequest(id, 'branch', now, request =>
-      ONGOING.includes(request.status) ? decide(request) : null,
-    ),
+    changeRequest(id, 'branch', now, request => {
+      const change = ONGOING.includes(request.status) ? decide(request) : null;
+      // One whose time is up ends for that reason, whatever else has happened.
+      return change && endOf(request) <= now
+        ? ending(request.status === 'confirmed' ? 'done' : 'declined', 'time')
+        : change;
+    }),
   );
 
 /** Marks finished sessions done, and declines requests whose times have all passed. */
 export const endPastRequests = async ({ now }: Context) =>
-  review(await listDue('sessionRequests', now), now, ({ status, dueAt }) =>
-    dueAt! > now
-      ? null
-      : ending(status === 'confirmed' ? 'done' : 'declined', 'time'),
+  review(await listDue('sessionRequests', now), now, ({ dueAt }) =>
+    dueAt! > now ? null : { proposal: null },
   );
 
 export const releaseTeacher = async (

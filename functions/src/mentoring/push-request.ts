@@ -15,7 +15,7 @@ function newsOf(
   if (isEqual(proposal, before.proposal)) {
     return null;
   }
-  return proposal ? 'proposed' : changedBy === 'student' ? 'kept' : null;
+  return proposal ? 'proposed' : changedBy === 'student' ? 'kept' : 'retracted';
 }
 
 /** Tells the other side of each change, and both sides of one that the branch made. */

@@ -8,11 +8,13 @@ import {
   type Branch,
   type Student,
 } from '../../../domain/branch/model';
+import { DAY } from '../../../domain/common/calendar';
 import { Refusal, refuseUnless } from '../../../domain/common/refusal';
 import {
   clashOf,
   dueAtOf,
   isOpenFor,
+  MAX_DAYS_AHEAD,
   ONGOING,
   type Appointment,
   type RequestStatus,
@@ -78,6 +80,10 @@ export function checkStart(
   const date = branchDateAt(branch, at);
   const { openTime, closeTime } = hoursOn(branch, date);
   refuseUnless(at > now, 'pastTime', { field });
+  refuseUnless(at < now + MAX_DAYS_AHEAD * DAY, 'tooFarAhead', {
+    field,
+    limit: MAX_DAYS_AHEAD,
+  });
   refuseUnless(
     student.branchId === branch.id && isEnrolledOn(student, date),
     'notEnrolledThen',

@@ -4,6 +4,7 @@ import { refuseUnless } from '../../../domain/common/refusal';
 import {
   isCancellable,
   type Appointment,
+  type SessionRequest,
 } from '../../../domain/mentoring/model';
 import { branchOf } from '../branch/lookups';
 import type { Handler, MemberContext } from '../common/context';
@@ -14,19 +15,28 @@ import {
   ending,
 } from './requests';
 
-/** Any of the branch's teachers answers a request. A confirmed session is its own teacher's. */
+/** Any of the branch's teachers answers a request. A confirmed session is its own teacher's, though a manager may cancel it. */
+function checkAnswerable(
+  { branchId, status, teacherId }: SessionRequest,
+  teacher: User,
+  forAnyTeacher = false,
+) {
+  refuseUnless(branchId === teacher.branchId, 'notFound');
+  refuseUnless(
+    status === 'requested' ||
+      (status === 'confirmed' && (forAnyTeacher || teacherId === teacher.id)),
+    'requestChanged',
+  );
+}
+
+/** A step on a request that the calling teacher may answer. */
 const asTeacher = (
   requestId: string,
   { caller, now }: MemberContext,
   decide: Parameters<typeof changeRequest>[3],
 ) =>
   changeRequest(requestId, 'teacher', now, (request, tx) => {
-    refuseUnless(request.branchId === caller.branchId, 'notFound');
-    refuseUnless(
-      request.status === 'requested' ||
-        (request.status === 'confirmed' && request.teacherId === caller.id),
-      'requestChanged',
-    );
+    checkAnswerable(request, caller);
     return decide(request, tx);
   });
 
@@ -70,7 +80,8 @@ export const declineSession: Handler<'declineSession'> = (
   { requestId, reason },
   context,
 ) =>
-  asTeacher(requestId, context, request => {
+  changeRequest(requestId, 'teacher', context.now, request => {
+    checkAnswerable(request, context.caller, context.caller.manager);
     refuseUnless(isCancellable(request, context.now), 'tooLateToCancel');
     return {
       ...ending(

@@ -71,3 +71,29 @@ export const headingRowIn = (rows: unknown[][]) =>
       .map(({ field }) => field);
     return fields.includes('name') && fields.includes('badge');
   });
+
+/** The headings, each joined to the parent's title that spans it in the row above, if one does. */
+export function withGroups(headings: unknown[], above: unknown[] = []) {
+  let group = '';
+  return headings.map((cell, index) => {
+    const heading = cellText(cell);
+    group = cellText(above[index]) || group;
+    return meaningOf(group)?.parent &&
+      meaningOf(`${group} ${heading}`)?.field.match(/name|email|contact/) &&
+      heading
+      ? `${group} ${heading}`
+      : heading;
+  });
+}
+
+/** A bare "Phone" straight after a parent's columns may be the parent's or the student's. */
+export const unclearContact = (columns: Column[]) =>
+  columns.find(({ parent, field }, index) => {
+    const neighbor = columns[index - 1]?.parent;
+    return (
+      !parent &&
+      neighbor &&
+      (field === 'contact' || field === 'email') &&
+      !columns.some(other => other.parent === neighbor && other.field === field)
+    );
+  });

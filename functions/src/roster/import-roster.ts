@@ -1,21 +1,25 @@
-import { compact, pick, uniq } from 'es-toolkit';
+import { compact, difference, pick, uniq } from 'es-toolkit';
 import { wasSent } from '../../../domain/auth/model';
 import { branchDateAt } from '../../../domain/branch/hours';
 import type { RowVerdict } from '../../../domain/branch/roster';
 import { refuseUnless } from '../../../domain/common/refusal';
 import { countHeldEvents } from '../attendance/record-events';
 import { contactFrom } from '../auth/contact';
-import { issueInvitation, sendInvitation } from '../auth/invitations';
+import {
+  cancelInvitations,
+  issueInvitation,
+  sendInvitation,
+} from '../auth/invitations';
 import { writeEnrollment } from '../branch/enroll';
 import { branchOf } from '../branch/lookups';
 import type { Handler } from '../common/context';
 import { eachDespiteFailures } from '../common/failures';
 import { newId, transact } from '../common/store';
-import { matchEntries } from './match-entries';
+import { matchEntries, verdictOn } from './match-entries';
 
 export const previewRoster: Handler<'previewRoster'> = async (
   file,
-  { caller },
+  { caller, now },
 ) => {
   // The spreadsheet libraries load on first use, so that no other function waits for them.
   const { readRoster } = await import('./read-roster');
@@ -23,12 +27,13 @@ export const previewRoster: Handler<'previewRoster'> = async (
   const matches = await matchEntries(
     caller.branchId,
     compact(rows.map(({ entry }) => entry)),
+    now,
   );
   return {
     unusedColumns,
     rows: rows.map(({ refusal, entry, ...row }) => {
       const verdict: RowVerdict = refusal
-        ? { result: 'problem', reason: refusal.reason, facts: refusal.facts }
+        ? verdictOn(refusal)
         : matches.shift()!.verdict;
       return {
         ...row,
@@ -58,10 +63,10 @@ export const importRoster: Handler<'importRoster'> = async (input, context) => {
   const branch = await branchOf(caller);
 
   const { verdicts, toSend } = await transact(async tx => {
-    const matches = await matchEntries(branch.id, entries, tx);
+    const matches = await matchEntries(branch.id, entries, now, tx);
     const invitations = matches
       .filter(({ verdict }) => verdict.result !== 'problem')
-      .flatMap(({ entry, student, badge, seat, parents, earlier }) => {
+      .flatMap(({ entry, student, badge, seat, codes, earlier }) => {
         const id = student?.id ?? newId();
         const enrollment = {
           id,
@@ -72,29 +77,32 @@ export const importRoster: Handler<'importRoster'> = async (input, context) => {
           seat,
           contact: pick(entry, ['email', 'phone']),
         };
+        const replaced = codes.flatMap(({ replaces }) => replaces);
+        cancelInvitations(tx, replaced);
         return [
           // An interrupted import may have stored codes that never went out.
-          ...earlier.filter(
+          ...difference(earlier, replaced).filter(
             ({ usedBy, delivery, expiresAt }) =>
               !usedBy && now < expiresAt && (delivery ?? 'failed') === 'failed',
           ),
           ...(student
             ? []
             : [writeEnrollment(tx, branch, enrollment, context)]),
-          ...parents.map(parent =>
-            issueInvitation(
-              tx,
-              {
-                ...parent,
-                role: 'parent',
-                branchId: branch.id,
-                studentId: id,
-                memberId: newId(),
-              },
-              caller,
-              now,
+          ...codes
+            .filter(({ person }) => student || person.role === 'parent')
+            .map(({ person }) =>
+              issueInvitation(
+                tx,
+                {
+                  ...person,
+                  branchId: branch.id,
+                  studentId: id,
+                  memberId: person.role === 'student' ? id : newId(),
+                },
+                caller,
+                now,
+              ),
             ),
-          ),
         ];
       });
     return {

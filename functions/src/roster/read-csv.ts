@@ -29,5 +29,5 @@ export function readCsv(bytes: Buffer) {
     errors: [error],
   } = Papa.parse<string[]>(text.trimEnd(), { delimiter });
   refuseUnless(!error, 'rosterQuote', { row: (error?.row ?? 0) + 1 });
-  return { padsNumbers: false, sheets: [{ name: '', rows: data }] };
+  return { paddedDigits: 0, sheets: [{ name: '', rows: data }] };
 }

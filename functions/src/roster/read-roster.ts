@@ -8,7 +8,14 @@ import {
 import type { CheckedInput } from '../../../domain/calls';
 import { Refusal, refuseUnless } from '../../../domain/common/refusal';
 import { extensionOf, MEGABYTE } from '../../../domain/media/attachments';
-import { cellText, columnsIn, headingRowIn, type Field } from './headings';
+import {
+  cellText,
+  columnsIn,
+  headingRowIn,
+  unclearContact,
+  withGroups,
+  type Field,
+} from './headings';
 import { readCsv } from './read-csv';
 import { readRow } from './read-row';
 import { readXlsx } from './read-xlsx';
@@ -28,7 +35,7 @@ export async function readRoster({
   );
   const extension = extensionOf(fileName);
   refuseUnless(['xlsx', 'csv', 'tsv', 'txt'].includes(extension), 'rosterType');
-  const { sheets, padsNumbers } = await (
+  const { sheets, paddedDigits } = await (
     extension === 'xlsx' ? readXlsx : readCsv
   )(Buffer.from(base64, 'base64'));
 
@@ -40,7 +47,9 @@ export async function readRoster({
   });
   const start = headingRowIn(sheet.rows);
   const headings = sheet.rows[start]!;
-  const columns = columnsIn(headings);
+  const columns = columnsIn(withGroups(headings, sheet.rows[start - 1]));
+  const unclear = unclearContact(columns);
+  refuseUnless(!unclear, 'rosterWhoseContact', { column: unclear?.heading });
   const twins = Object.values(
     groupBy(columns, ({ parent, field }) => parent + field),
   ).find(same => same.length > 1);
@@ -74,7 +83,7 @@ export async function readRoster({
       name: cellText(cells[own('name').index]).slice(0, 60),
     };
     try {
-      const entry = readRow(cells, { columns, padsNumbers, language });
+      const entry = readRow(cells, { columns, paddedDigits, language });
       for (const field of (['badge', 'seat'] as const).filter(
         one => entry[one],
       )) {

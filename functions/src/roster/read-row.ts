@@ -18,15 +18,15 @@ const ROUNDED = /^\d[.,]?\d*E\+\d+$/i;
 
 export interface RowReading {
   columns: Column[];
-  /** A number cell may then show as 0012 and hold 12. */
-  padsNumbers: boolean;
+  /** A number cell with fewer digits may show as 0012 and hold 12. */
+  paddedDigits: number;
   language: Language;
 }
 
 /** One student's row. Refuses it by naming the cell at fault. */
 export function readRow(
   cells: unknown[],
-  { columns, padsNumbers, language }: RowReading,
+  { columns, paddedDigits, language }: RowReading,
 ): RosterEntry {
   function cell<T>(
     parent: string,
@@ -49,7 +49,11 @@ export function readRow(
     refuseUnless(
       !isDate(raw) &&
         !ROUNDED.test(value) &&
-        !(field !== 'contact' && padsNumbers && typeof raw === 'number'),
+        !(
+          field !== 'contact' &&
+          value.length < paddedDigits &&
+          typeof raw === 'number'
+        ),
       'cellNotText',
       facts,
     );

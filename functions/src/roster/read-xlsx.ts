@@ -15,7 +15,7 @@ import { MEGABYTE } from '../../../domain/media/attachments';
 /** Rows that may stand above and between the students, such as a title or empty ones. */
 const SPARE_ROWS = 6000;
 
-/** Refuses an oversized workbook before it is parsed. Says whether it shows some numbers padded with zeros. */
+/** Refuses an oversized workbook before it is parsed. Gives the most digits that it pads a number to with zeros. */
 async function inspect(bytes: Buffer) {
   const zip = await promisify<Buffer, Options, ZipFile>(fromBuffer)(bytes, {
     lazyEntries: true,
@@ -32,7 +32,7 @@ async function inspect(bytes: Buffer) {
     'rosterUnpacked',
     { limit: MAX_UNPACKED_MB },
   );
-  let padsNumbers = false;
+  let paddedDigits = 0;
   for (const entry of entries) {
     // yauzl fails on a part that is larger than it said.
     const xml = await text(
@@ -48,17 +48,22 @@ async function inspect(bytes: Buffer) {
     refuseUnless(Number(rows) <= MAX_ROSTER_ROWS + SPARE_ROWS, 'rosterRows', {
       limit: MAX_ROSTER_ROWS,
     });
-    padsNumbers ||= /formatCode="0{2,10}"/.test(xml);
+    paddedDigits = Math.max(
+      paddedDigits,
+      ...(xml.match(/(?<=formatCode=")0{2,10}(?=")/g) ?? []).map(
+        zeros => zeros.length,
+      ),
+    );
   }
-  return padsNumbers;
+  return paddedDigits;
 }
 
 export async function readXlsx(bytes: Buffer) {
   try {
-    const padsNumbers = await inspect(bytes);
+    const paddedDigits = await inspect(bytes);
     const sheets = await readExcelFile(bytes);
     return {
-      padsNumbers,
+      paddedDigits,
       sheets: sheets.map(({ sheet, data }) => ({
         name: sheet,
         rows: data as unknown[][],

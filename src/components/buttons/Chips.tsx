@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { radius, space, TOUCH_SIZE, useColors } from '../../themes';
+import { CountBadge } from '../badges/CountBadge';
 import { Row } from '../layout/Stack';
 import { Text } from '../texts/Text';
 import { Touchable } from './Touchable';
@@ -7,16 +8,18 @@ import { Touchable } from './Touchable';
 export interface Option<T> {
   value: T;
   label: string;
+  unread?: number;
 }
 
 interface ChipProps {
   label: string;
   checked: boolean;
+  unread?: number;
   role: 'radio' | 'checkbox';
   onPress(): void;
 }
 
-export function Chip({ label, checked, ...touch }: ChipProps) {
+export function Chip({ label, checked, unread = 0, ...touch }: ChipProps) {
   const { accentFill, card } = useColors();
   return (
     <Touchable
@@ -31,6 +34,7 @@ export function Chip({ label, checked, ...touch }: ChipProps) {
       >
         {label}
       </Text>
+      <CountBadge count={unread} />
     </Touchable>
   );
 }
@@ -65,6 +69,7 @@ export function Chips<T extends string>({
           key={option.value}
           role="radio"
           label={option.label}
+          unread={option.unread}
           checked={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -79,7 +84,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     overflow: 'hidden',
   },
   joined: { gap: 0, borderRadius: radius.pill },

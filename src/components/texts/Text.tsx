@@ -47,7 +47,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
   fill: { flex: 1 },
 });

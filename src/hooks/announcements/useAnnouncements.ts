@@ -19,9 +19,6 @@ import { useAction } from '../common/useAction';
 import { useLive, type Live } from '../data/useLive';
 import { PAGE_SIZE, usePaged } from '../data/usePaged';
 
-/** The badge counts among this many. */
-const NEWEST = 10;
-
 const useReadIds = () => {
   const { data } = useLive(announcementMarksFeed(useMember().id));
   return data === null ? [] : data?.readIds;
@@ -51,10 +48,16 @@ export function useAnnouncements() {
 
 export function useAnnouncementNews() {
   const branchId = useOwnBranchId();
-  const { data = [] } = useLive(
-    branchId ? newestAnnouncementsFeed(branchId, NEWEST) : null,
-  );
-  return { latest: data[0], unread: data.filter(useIsUnread()).length };
+  const { data = [] } = useLive(newestAnnouncementsFeed(useMember().branchIds));
+  const unread = data.filter(useIsUnread());
+  const unreadAt = (id: string | null) =>
+    unread.filter(one => one.branchId === id).length;
+  return {
+    latest: data.find(one => one.branchId === branchId),
+    unread: unreadAt(branchId),
+    unreadAt,
+    allUnread: unread.length,
+  };
 }
 
 /** One announcement, which counts as read from now. A listed copy stands in, so that it opens offline. */
@@ -64,7 +67,7 @@ export function useAnnouncement(id: string): Live<Announcement | null> {
   const { reportCrash } = useDevice();
   const lists = [
     useLive(announcementsFeed(branchId, PAGE_SIZE), { paused: true }),
-    useLive(newestAnnouncementsFeed(branchId, NEWEST), { paused: true }),
+    useLive(newestAnnouncementsFeed(useMember().branchIds), { paused: true }),
   ];
   const own = useLive(announcementFeed(id));
   const list =

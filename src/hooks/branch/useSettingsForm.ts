@@ -1,9 +1,10 @@
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
-import type { Losses } from '../../../domain/branch/settings';
+import { branchSettings, type Losses } from '../../../domain/branch/settings';
 import { refuseUnless } from '../../../domain/common/refusal';
 import { call } from '../../services';
-import { useCallForm } from '../common/useSubmitForm';
+import { useEdits } from '../common/useEdits';
+import { useSubmitForm } from '../common/useSubmitForm';
 import { useBranch, useToday } from './useScope';
 
 /** The branch's settings. A change that takes meals or sessions from families is held in `pending` until it is confirmed. */
@@ -24,20 +25,19 @@ export function useSettingsForm(onSaved: () => void) {
     ]),
     closedDates: branch.closedDates.filter(date => date >= today),
   };
-  const form = useCallForm(
-    'previewSettings',
-    initial,
-    async (losses, settings) => {
-      if (losses.meals.length + losses.sessions.length > 0) {
-        const goAhead = await new Promise<boolean>(answer =>
-          setPending({ losses, answer }),
-        );
-        setPending(null);
-        refuseUnless(goAhead, 'notConfirmed');
-      }
-      await call('saveSettings', settings);
-      onSaved();
-    },
-  );
+  const edited = useEdits(initial);
+  const form = useSubmitForm(branchSettings, initial, async typed => {
+    const settings = edited(typed);
+    const losses = await call('previewSettings', settings);
+    if (losses.meals.length + losses.sessions.length > 0) {
+      const goAhead = await new Promise<boolean>(answer =>
+        setPending({ losses, answer }),
+      );
+      setPending(null);
+      refuseUnless(goAhead, 'notConfirmed');
+    }
+    await call('saveSettings', settings);
+    onSaved();
+  });
   return { ...form, pending };
 }

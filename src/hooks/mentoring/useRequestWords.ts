@@ -13,8 +13,7 @@ export function useRequestWords(request: SessionRequest) {
   const isStudent = useMember().role === 'student';
   const { type, subject, status, proposal, endedBy, declineReason } = request;
   const at = startOf(request);
-  const others =
-    status === 'requested' && !proposal ? request.preferredSlots.length - 1 : 0;
+  const times = status === 'requested' ? request.preferredSlots : [at];
   const tone = (
     {
       requested: 'warning',
@@ -28,16 +27,9 @@ export function useRequestWords(request: SessionRequest) {
     date: calendarDateAt(at, timezone),
     title: t(`mentoring.named.${type}`, { subject }),
     detail: compact([
-      (status !== 'requested' || !proposal) &&
-        dotted(
-          others > 0
-            ? t('mentoring.orOthers', {
-                time: dateAndTime(at, timezone),
-                count: others,
-              })
-            : dateAndTime(at, timezone),
-          request.teacherName,
-        ),
+      ...times.map(time =>
+        dotted(dateAndTime(time, timezone), request.teacherName),
+      ),
       proposal &&
         t('mentoring.proposedInstead', {
           name: proposal.teacherName,

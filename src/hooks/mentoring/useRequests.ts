@@ -12,14 +12,14 @@ import { usePaged } from '../data/usePaged';
 
 function useOwner(): RequestOwner {
   const { branch, student } = useScope();
-  return student
+  return useMember().role !== 'teacher' && student
     ? ['studentId', '==', student.id]
     : ['branchId', '==', branch.id];
 }
 
-/** The student's, or for a teacher the branch's, soonest first. `confirmed` leaves out other teachers' sessions. */
+/** The student's, or for a teacher the branch's, soonest first.  */
 export function useOngoingRequests() {
-  const { id, role } = useMember();
+  const { role } = useMember();
   const live = useLive(ongoingRequestsFeed(useOwner()));
   const [requested, confirmed] = partition(
     sortBy(live.data ?? [], [startOf]),
@@ -28,9 +28,7 @@ export function useOngoingRequests() {
   return {
     ...live,
     requested,
-    confirmed: confirmed.filter(
-      ({ teacherId }) => role !== 'teacher' || teacherId === id,
-    ),
+    confirmed,
     /** How many wait for this member's answer. */
     waiting: {
       teacher: requested.filter(({ proposal }) => !proposal),

@@ -18,7 +18,7 @@ export function usePushRegistration() {
   const { id, validSince } = useMember();
   const { language } = useWords();
   const offline = useOffline();
-  const unread = useUnreadMessages() + useAnnouncementNews().unread;
+  const unread = useUnreadMessages() + useAnnouncementNews().allUnread;
 
   // A new password removes the member's tokens, and shows here as a new `validSince`.
   useEffect(() => {

@@ -17,7 +17,9 @@ function NewPasswordStep({
   login,
   sent,
   stay,
+  onAskAgain,
 }: {
+  onAskAgain(): void;
   login: string;
   sent: boolean;
   stay: boolean;
@@ -42,6 +44,7 @@ function NewPasswordStep({
         label={t('auth.login')}
       />
       <CodeField {...form.field('code')} label={t('members.codeTitle')} />
+      <LinkButton label={t('members.resend')} onPress={onAskAgain} />
       <TextField
         {...form.field('newPassword')}
         kind="newPassword"
@@ -70,6 +73,7 @@ export function RecoveryScreen({ route: { params } }: ScreenProps<'Recovery'>) {
         {...form.field('login')}
         kind="login"
         icon="user"
+        hint={t('recovery.loginHint')}
         label={t('auth.login')}
         onSubmit={form.submit}
       />
@@ -83,6 +87,7 @@ export function RecoveryScreen({ route: { params } }: ScreenProps<'Recovery'>) {
       login={form.values.login}
       sent={step === 'sent'}
       stay={params.stay}
+      onAskAgain={() => setStep('ask')}
     />
   );
 }

@@ -40,13 +40,20 @@ function PreviewRow({ row, name, entry, verdict }: ImportRow) {
         <Text size="small" tone="muted">
           {verdict.result === 'problem'
             ? failure(new Refusal(verdict.reason, verdict.facts))
-            : dotted(
-                entry?.badge,
-                verdict.result === 'new' &&
-                  dotted(entry?.seat, entry?.email, entry?.phone),
-                verdict.newParents > 0 &&
-                  t('import.newParents', { count: verdict.newParents }),
-              )}
+            : [
+                dotted(
+                  entry?.badge,
+                  verdict.result === 'new'
+                    ? entry?.seat
+                    : t('import.unchanged'),
+                ),
+                ...verdict.invites.map(person =>
+                  dotted(
+                    t('members.codeFor', { name: person.name }),
+                    person.email ?? person.phone,
+                  ),
+                ),
+              ].join('\n')}
         </Text>
       </Stack>
     </Card>

@@ -51,7 +51,7 @@ export const SeatTile = memo(
           size="small"
           weight="bold"
           tone={lit ? 'onAccent' : 'text'}
-          numberOfLines={1}
+          centered
         >
           {label}
         </Text>

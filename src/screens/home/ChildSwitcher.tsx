@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { Chips } from '../../components';
-import { useScope, useSelectStudent } from '../../hooks';
+import { useAnnouncementNews, useScope, useSelectStudent } from '../../hooks';
 import { useWords } from '../../i18n';
 import { givenName } from '../../utils';
 
@@ -9,6 +9,7 @@ export function ChildSwitcher() {
   const { t } = useWords();
   const { student, students } = useScope();
   const selectStudent = useSelectStudent();
+  const { unreadAt } = useAnnouncementNews();
   if (!student || students.length < 2) {
     return null;
   }
@@ -18,8 +19,9 @@ export function ChildSwitcher() {
   return (
     <Chips
       label={t('home.child')}
-      options={students.map(({ id, name }) => ({
+      options={students.map(({ id, name, branchId }) => ({
         value: id,
+        unread: branchId === student.branchId ? 0 : unreadAt(branchId),
         label: distinct ? givenName(name) : name,
       }))}
       value={student.id}

@@ -1,6 +1,7 @@
 import { MenuRow, Stack, TitleBar } from '../../components';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
+import { NextSessionCard } from '../mentoring/NextSessionCard';
 import { AboutStudent } from './AboutStudent';
 import { StatusPage } from './StatusPage';
 
@@ -15,6 +16,7 @@ export function StudentHomeScreen({
     <AboutStudent studentId={studentId}>
       {({ id, name }) => (
         <StatusPage Header={TitleBar}>
+          <NextSessionCard />
           <Stack>
             <MenuRow
               icon="chart-column"

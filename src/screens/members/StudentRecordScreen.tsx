@@ -62,6 +62,7 @@ function StudentRecord({ student }: { student: Student }) {
     >
       <EnrollmentNotice student={student} />
       <Card>
+        <FactRow label={t('members.name')} value={name} />
         <FactRow
           label={t('seats.one')}
           value={student.seat ?? t('common.none')}

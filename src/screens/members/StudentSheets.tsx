@@ -7,7 +7,7 @@ import {
   SubmitButton,
   Text,
 } from '../../components';
-import { useAsked, useCallForm } from '../../hooks';
+import { useAsked, useCallForm, useStudentForm } from '../../hooks';
 import { useWords } from '../../i18n';
 import { sortedBy } from '../../utils';
 import { StudentFields } from './StudentFields';
@@ -17,24 +17,11 @@ interface StudentSheetProps {
   onClose(): void;
 }
 
-export function EditStudentSheet({
-  student: { id, name, badge, seat, homeroomTeacherId },
-  onClose,
-}: StudentSheetProps) {
+export function EditStudentSheet({ student, onClose }: StudentSheetProps) {
   const { t } = useWords();
-  const form = useCallForm(
-    'saveStudent',
-    {
-      studentId: id,
-      name,
-      badge,
-      seat: seat ?? '',
-      homeroomTeacherId: homeroomTeacherId ?? '',
-    },
-    onClose,
-  );
+  const form = useStudentForm(student, onClose);
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet title={student.name} onClose={onClose}>
       <StudentFields field={form.field} badgeHint={t('members.newBadgeHint')} />
       <SubmitButton form={form} label={t('common.save')} />
     </Sheet>

@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { groupBy, partition, uniqBy } from 'es-toolkit';
 import { calendarDateAt } from '../../../domain/common/calendar';
 import {
   MAX_OPEN_REQUESTS,
@@ -59,12 +59,16 @@ const section = (heading: string, requests: SessionRequest[] = []) =>
 
 export function MentoringScreen({ navigation }: ScreenProps<'Mentoring'>) {
   const { t, date } = useWords();
-  const { role } = useMember();
+  const { id: memberId, role, manager } = useMember();
   const { timezone } = useBranch();
   const ongoing = useOngoingRequests();
   const past = usePastRequests();
   const { requested, confirmed } = ongoing;
-  const byDay = groupBy(confirmed, request =>
+  const [own, others] = partition(
+    confirmed,
+    ({ teacherId }) => teacherId === memberId,
+  );
+  const byDay = groupBy(own, request =>
     calendarDateAt(startOf(request), timezone),
   );
   const sections =
@@ -74,6 +78,7 @@ export function MentoringScreen({ navigation }: ScreenProps<'Mentoring'>) {
           ...Object.entries(byDay).map(([day, sessions]) =>
             section(dotted(t('mentoring.yourSessions'), date(day)), sessions),
           ),
+          section(t('mentoring.othersSessions'), manager ? others : []),
         ]
       : [
           section(t('mentoring.status.confirmed'), confirmed),

@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { calendarDateAt, clockTimeAt } from '../../../domain/common/calendar';
-import { startOf } from '../../../domain/mentoring/model';
+import { endOf, startOf } from '../../../domain/mentoring/model';
 import { DateBlock, LinkCard } from '../../components';
-import { useBranch, useClock, useOngoingRequests } from '../../hooks';
+import {
+  useBranch,
+  useClock,
+  useOngoingRequests,
+  useStudent,
+} from '../../hooks';
 import { useWords } from '../../i18n';
 import { dotted } from '../../utils';
 
@@ -10,10 +15,15 @@ export function NextSessionCard() {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const { timezone } = useBranch();
+  const { id } = useStudent();
   const { confirmed } = useOngoingRequests();
   const next =
     confirmed[
-      useClock(now => confirmed.findIndex(({ dueAt }) => now < dueAt!))
+      useClock(now =>
+        confirmed.findIndex(
+          request => request.studentId === id && now < endOf(request),
+        ),
+      )
     ];
   return (
     next && (

@@ -58,6 +58,7 @@ export function TeacherSteps({ request }: { request: SessionRequest }) {
   const offline = useOffline();
   const open = useContext(AnswerContext);
   const cancellable = useClock(now => isCancellable(request, now));
+  const isOwn = useMember().id === request.teacherId;
   const isOpen = request.status === 'requested';
   return (
     <>
@@ -69,13 +70,15 @@ export function TeacherSteps({ request }: { request: SessionRequest }) {
         </Stack>
       )}
       <Row wrap>
-        <PillButton
-          compact
-          kind="outlined"
-          label={t(isOpen ? 'mentoring.propose' : 'mentoring.reschedule')}
-          disabled={offline}
-          onPress={() => open({ request, kind: 'propose' })}
-        />
+        {(isOpen || isOwn) && (
+          <PillButton
+            compact
+            kind="outlined"
+            label={t(isOpen ? 'mentoring.propose' : 'mentoring.reschedule')}
+            disabled={offline}
+            onPress={() => open({ request, kind: 'propose' })}
+          />
+        )}
         {cancellable && (
           <PillButton
             compact

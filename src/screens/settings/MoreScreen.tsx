@@ -51,7 +51,7 @@ export function MoreScreen() {
         <MenuRow
           icon="megaphone"
           label={t('announcements.title')}
-          unread={useAnnouncementNews().unread}
+          unread={useAnnouncementNews().allUnread}
           onPress={() => navigate('Announcements')}
         />
         <MenuRow

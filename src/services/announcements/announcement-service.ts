@@ -5,7 +5,12 @@ import {
 } from '../../../domain/announcements/model';
 import type { User } from '../../../domain/auth/model';
 import { refuseUnless } from '../../../domain/common/refusal';
-import { docFeed, docRef, listFeed } from '../firebase/feed-service';
+import {
+  docFeed,
+  docRef,
+  joinedFeeds,
+  listFeed,
+} from '../firebase/feed-service';
 import { writeNow } from '../firebase/write-service';
 
 export const announcementsFeed = (branchId: string, limit: number) =>
@@ -18,12 +23,17 @@ export const announcementsFeed = (branchId: string, limit: number) =>
     limit,
   });
 
-export const newestAnnouncementsFeed = (branchId: string, limit: number) =>
-  listFeed('announcements', {
-    where: [['branchId', '==', branchId]],
-    orderBy: [['publishedAt', 'desc']],
-    limit,
-  });
+/** Each branch's ten newest, among which the badges count. */
+export const newestAnnouncementsFeed = (branchIds: string[]) =>
+  joinedFeeds(
+    branchIds.map(branchId =>
+      listFeed('announcements', {
+        where: [['branchId', '==', branchId]],
+        orderBy: [['publishedAt', 'desc']],
+        limit: 10,
+      }),
+    ),
+  );
 
 export const announcementFeed = (id: string) => docFeed('announcements', id);
 

@@ -155,3 +155,7 @@ export const allFeeds = <const Feeds extends readonly Feed<unknown>[]>(
     return () => stops.forEach(stop => stop());
   },
 });
+
+/** Several lists as one. */
+export const joinedFeeds = <T>(feeds: Feed<T[]>[]) =>
+  mapFeed(allFeeds(feeds), 'joined', lists => lists.flat());

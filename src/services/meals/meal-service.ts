@@ -4,7 +4,12 @@ import {
   type IsoDate,
   type IsoMonth,
 } from '../../../domain/common/calendar';
-import { allFeeds, docFeed, listFeed, mapFeed } from '../firebase/feed-service';
+import {
+  docFeed,
+  joinedFeeds,
+  listFeed,
+  mapFeed,
+} from '../firebase/feed-service';
 
 export function menusFeed(branchId: string, month: IsoMonth) {
   const { from, to } = monthRange(month);
@@ -38,19 +43,15 @@ export const holdingOrdersFeed = (studentId: string, month: IsoMonth) =>
   });
 
 export const pendingOrdersFeed = (studentIds: string[]) =>
-  mapFeed(
-    allFeeds(
-      studentIds.map(id =>
-        listFeed('mealOrders', {
-          where: [
-            ['studentId', '==', id],
-            ['status', '==', 'pending'],
-          ],
-        }),
-      ),
+  joinedFeeds(
+    studentIds.map(id =>
+      listFeed('mealOrders', {
+        where: [
+          ['studentId', '==', id],
+          ['status', '==', 'pending'],
+        ],
+      }),
     ),
-    'flat',
-    orders => orders.flat(),
   );
 
 export const ordersFeed = (studentId: string, limit: number) =>
