@@ -17,7 +17,7 @@ import type { ChatRoom, Message, ReadMark } from './chat/model';
 import type { Chore } from './common/chore';
 import type { MealMenu, MealOrder, PaymentEvent } from './meals/model';
 import type { SessionRequest } from './mentoring/model';
-import type { DeviceToken, NotificationPref } from './push/model';
+import type { DeviceToken, NotificationPref, PushRoute } from './push/model';
 
 /** Every Firestore collection, with the type of its documents. */
 export interface Collections {
@@ -40,6 +40,7 @@ export interface Collections {
   messages: Message;
   readMarks: ReadMark;
   deviceTokens: DeviceToken;
+  pushRoutes: PushRoute;
   notificationPrefs: NotificationPref;
   mealMenus: MealMenu;
   mealOrders: MealOrder;

@@ -22,6 +22,12 @@ export interface DeviceToken {
   updatedAt: number;
 }
 
+/** A member's device tokens gathered under their id, so that a push to thousands needs no queries. */
+export interface PushRoute {
+  id: string;
+  devices: Pick<DeviceToken, 'token' | 'language'>[];
+}
+
 export const deviceTokenId = (userId: string, token: string) =>
   `${userId}_${token}`;
 

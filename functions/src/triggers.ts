@@ -7,7 +7,7 @@ import { followMessage, followReadMark } from './chat/follow-chat';
 import type { Trigger } from './common/trigger';
 import { pushOrderChange } from './meals/push-order';
 import { pushRequestChange } from './mentoring/push-request';
-import { claimToken } from './push/tokens';
+import { followToken } from './push/tokens';
 
 /** What follows a write, by collection. */
 export const triggers = {
@@ -16,7 +16,7 @@ export const triggers = {
   messages: followMessage,
   readMarks: followReadMark,
   users: followMember,
-  deviceTokens: claimToken,
+  deviceTokens: followToken,
   sessionRequests: pushRequestChange,
   resetCodes: deliverResetCode,
   mealOrders: pushOrderChange,

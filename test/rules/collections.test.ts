@@ -66,6 +66,7 @@ const TABLE = {
   chores: ['one', OF_STUDENT, []],
   sessionRequests: ['one', OF_STUDENT, FAMILY_AND_STAFF],
   resetCodes: ['one', { userId: 'self' }, []],
+  pushRoutes: ['self', {}, []],
   unheardOf: ['one', OF_STUDENT, []],
 };
 

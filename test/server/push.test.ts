@@ -2,6 +2,7 @@ import { writeAnnouncement } from '../../dev/functions/owners-writes';
 import { deviceTokenId } from '../../domain/push/model';
 import { closeDays } from '../../functions/src/attendance/close-days';
 import { doc } from '../../functions/src/common/store';
+import { followToken } from '../../functions/src/push/tokens';
 import { triggers } from '../../functions/src/triggers';
 import { openBranch, stored, storedWhere } from '../support/branch';
 import { withOwnDatabase } from '../support/database';
@@ -83,6 +84,7 @@ test('an unknown token is removed, and a failing one stops nobody and asks for a
     token: 'gone',
     language: 'en',
   });
+  await followToken({ before: { userId: parent.id } });
   const { send } = desk.providers.push;
   branch.providers = {
     push: {

@@ -4,6 +4,7 @@ import { localPush } from '../../dev/stand-ins/local-push';
 import { startStandIns } from '../../dev/stand-ins/server';
 import { deviceTokenId } from '../../domain/push/model';
 import { doc, newId } from '../../functions/src/common/store';
+import { followToken } from '../../functions/src/push/tokens';
 
 /** A stand-in server of this file's own, with the providers that reach it. */
 export function withStandIns(before = beforeEach, after = afterEach) {
@@ -25,6 +26,7 @@ export function withStandIns(before = beforeEach, after = afterEach) {
     };
     await localPush(desk.origin).register(token);
     await doc('deviceTokens', device.id).set(device);
+    await followToken({ after: device });
     return device;
   };
   /** What a member's phone would show, which is each notification once. */

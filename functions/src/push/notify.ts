@@ -6,7 +6,7 @@ import {
 import type { Providers } from '../common/context';
 import { eachOrFail } from '../common/failures';
 import { idFrom } from '../common/ids';
-import { collection, doc, listWhereIn, readById } from '../common/store';
+import { doc, readById } from '../common/store';
 import { serverWords, type ServerWords } from '../i18n/words';
 
 export interface News {
@@ -35,21 +35,17 @@ export async function notify(
   if (!push) {
     return;
   }
-  const devices = await listWhereIn(
-    collection('deviceTokens'),
-    'userId',
-    userIds,
+  const devices = [...(await readById('pushRoutes', userIds)).values()].flatMap(
+    route => route.devices.map(device => ({ ...device, id: route.id })),
   );
   const prefs = await readById(
     'notificationPrefs',
-    devices.map(({ userId }) => userId),
+    devices.map(({ id }) => id),
   );
   await eachOrFail(
     'Sending a push',
-    devices
-      .filter(({ userId }) => prefs.get(userId)?.[category] ?? true)
-      .map(device => ({ ...device, id: device.userId })),
-    async ({ userId, token, language }) => {
+    devices.filter(({ id }) => prefs.get(id)?.[category] ?? true),
+    async ({ id: userId, token, language }) => {
       const { title, body } = text(serverWords(language));
       const answer = await push.send(userId, category, {
         id: idFrom(userId, ...cause),

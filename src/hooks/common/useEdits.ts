@@ -6,6 +6,9 @@ export function useEdits<T extends object>(current: T) {
   const [opened] = useState(current);
   return (typed: T): T => ({
     ...current,
-    ...pickBy(typed, (value, field) => !isEqual(value, opened[field])),
+    ...pickBy(
+      typed,
+      (value, field) => !isEqual(value, opened[field as keyof T]),
+    ),
   });
 }
