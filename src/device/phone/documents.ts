@@ -1,5 +1,4 @@
 import {
-  CachesDirectoryPath,
   copyFile,
   downloadFile,
   exists,
@@ -10,36 +9,39 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { saveDocuments } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
-import { refuseUnless } from '../../../domain/common/refusal';
+import { Refusal, refuseUnless } from '../../../domain/common/refusal';
 import type { Documents } from '../capabilities';
 import { nullIfCancelled } from './native-errors';
-import { pathOf, removePath, uriOf } from './paths';
-
-const FOLDER = `${CachesDirectoryPath}/documents`;
+import { COPIES, pathOf, removePath, uriOf } from './paths';
 
 /** Viewers show a file's own name, which is a member's text and must stay one part of the path. */
 async function placeFor(folder: string, name: string) {
-  await mkdir(`${FOLDER}/${folder}`);
-  return `${FOLDER}/${folder}/${name.replace(/^\.|[/\\:%#?\p{Cc}]/gu, '_')}`;
+  await mkdir(`${COPIES}/${folder}`);
+  return `${COPIES}/${folder}/${name.replace(/^\.|[/\\:%#?\p{Cc}]/gu, '_')}`;
+}
+
+async function fetchTo(toFile: string, fromUrl: string) {
+  const status = await new Promise<number>((resolve, reject) => {
+    const cutOff = () => reject(new Refusal('offline'));
+    // On iOS a download that could be resumed never settles, and only calls `resumable`.
+    downloadFile({ fromUrl, toFile, resumable: cutOff }).promise.then(
+      ({ statusCode }) => resolve(statusCode),
+      cutOff,
+    );
+  });
+  refuseUnless(status === 200, status === 404 ? 'notFound' : 'offline');
 }
 
 export const documents: Documents = {
   async download(url, { key, name }) {
     const path = await placeFor(key, name);
     if (!(await exists(path))) {
-      const partial = `${FOLDER}/${key}/.partial`;
+      const partial = `${COPIES}/${key}/.partial`;
       await removePath(partial);
       if (url.startsWith('file:')) {
         await copyFile(pathOf(url), partial);
       } else {
-        const { statusCode } = await downloadFile({
-          fromUrl: url,
-          toFile: partial,
-        }).promise;
-        refuseUnless(
-          statusCode === 200,
-          statusCode === 404 ? 'notFound' : 'offline',
-        );
+        await fetchTo(partial, url);
       }
       await moveFile(partial, path);
     }
@@ -50,7 +52,7 @@ export const documents: Documents = {
       nullIfCancelled,
     );
   },
-  forget: () => removePath(FOLDER),
+  forget: () => removePath(COPIES),
   readBase64: uri => readFile(pathOf(uri), 'base64'),
   async save({ name, mime, base64 }) {
     const path = await placeFor('saving', name);

@@ -10,7 +10,11 @@ import { Platform } from 'react-native';
 import { requestNotifications } from 'react-native-permissions';
 import type { PushMessage } from '../../../domain/push/model';
 import { i18n } from '../../i18n';
+import { storage } from '../../utils';
 import type { Notifications } from '../capabilities';
+import { reportCrash } from './crash-reports';
+
+const LAUNCH_TAP_KEY = 'launchTap';
 
 const taken = new Set<string>();
 let waiting: PushMessage | undefined;
@@ -18,13 +22,23 @@ let onTap: ((message: PushMessage) => void) | undefined;
 
 // One tap can be reported as an event and again as the launch's notification.
 function take({ id, data }: Notification = {}) {
-  if (id && data && !taken.has(id)) {
+  if (id && data?.message && !taken.has(id)) {
     taken.add(id);
     waiting = JSON.parse(String(data.message));
   }
   if (waiting && onTap) {
     onTap(waiting);
     waiting = undefined;
+  }
+}
+
+// Android hands a launch's intent over again when it restores the app from Recents.
+async function takeLaunchTap() {
+  const { notification } = (await notifee.getInitialNotification()) ?? {};
+  const id = notification?.id;
+  if (id && id !== (await storage.getItem(LAUNCH_TAP_KEY))) {
+    await storage.setItem(LAUNCH_TAP_KEY, id);
+    take(notification);
   }
 }
 
@@ -67,9 +81,8 @@ export const notifications: Notifications = {
   },
   onTap(handler) {
     onTap = handler;
-    notifee
-      .getInitialNotification()
-      .then(initial => take(initial?.notification));
+    take();
+    takeLaunchTap().catch(reportCrash);
     return () => {
       onTap = undefined;
     };

@@ -1,4 +1,11 @@
-import { exists, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  exists,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+
+/** Holds what a member has picked or opened, until they sign out. */
+export const COPIES = `${CachesDirectoryPath}/documents`;
 
 export const pathOf = (uri: string) =>
   decodeURIComponent(uri.replace(/^file:\/\//, ''));

@@ -1,14 +1,28 @@
-import { stat } from '@dr.pogodin/react-native-fs';
+import {
+  ExternalDirectoryPath,
+  mkdir,
+  moveFile,
+  stat,
+} from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 import { refuseUnless } from '../../../domain/common/refusal';
 import { MAX_PHOTO_SIDE, MEGABYTE } from '../../../domain/media/attachments';
 import type { Pickers } from '../capabilities';
 import { nullIfCancelled } from './native-errors';
-import { pathOf, uriOf } from './paths';
+import { COPIES, pathOf, removePath, uriOf } from './paths';
+
+/** Neither picker removes its copies, so they move to where signing out does. */
+async function adopt(path: string) {
+  const adopted = `${COPIES}/picked-${Date.now()}`;
+  await mkdir(COPIES);
+  await moveFile(path, adopted);
+  return { uri: uriOf(adopted), sizeBytes: (await stat(adopted)).size };
+}
 
 async function pickPhoto(source: 'camera' | 'library') {
-  const { path, size } = await ImagePicker[
+  const { path } = await ImagePicker[
     source === 'camera' ? 'openCamera' : 'openPicker'
   ]({
     mediaType: 'photo',
@@ -18,11 +32,13 @@ async function pickPhoto(source: 'camera' | 'library') {
     // Below 1, even a small photo is written anew, as a JPEG without its location.
     compressImageQuality: 0.85,
   });
-  return {
-    uri: path.startsWith('/') ? uriOf(path) : path,
-    name: 'photo.jpg',
-    sizeBytes: size,
-  };
+  // Android puts the scheme before the path and escapes nothing.
+  const photo = await adopt(path.replace(/^file:\/\//, ''));
+  if (Platform.OS === 'android') {
+    // The camera's full-size original is left here, with its location.
+    await removePath(`${ExternalDirectoryPath}/Pictures`);
+  }
+  return { ...photo, name: 'photo.jpg' };
 }
 
 async function pickDocument(maxMb: number) {
@@ -38,11 +54,7 @@ async function pickDocument(maxMb: number) {
   if (copy.status === 'error') {
     throw new Error(copy.copyError);
   }
-  return {
-    uri: copy.localUri,
-    name: name ?? '',
-    sizeBytes: (await stat(pathOf(copy.localUri))).size,
-  };
+  return { ...(await adopt(pathOf(copy.localUri))), name: name ?? '' };
 }
 
 export const pickers: Pickers = {
