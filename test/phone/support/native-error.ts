@@ -1,0 +1,2 @@
+export const nativeError = (code: string) =>
+  Object.assign(new Error(code), { code });
