@@ -1,4 +1,7 @@
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone';
+import zones from './zones.json';
+
+moment.tz.load(zones);
 
 /** A calendar date, `YYYY-MM-DD`. Dates in this form sort as text. */
 export type IsoDate = string;

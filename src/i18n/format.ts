@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone';
 import 'moment/locale/ko';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
