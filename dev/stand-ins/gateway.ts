@@ -15,7 +15,7 @@ interface Payment extends Checkout {
   refunds: Map<string, number>;
 }
 
-export const OUTCOMES = {
+const OUTCOMES = {
   approve: 'paid',
   decline: 'failed',
   cancel: 'cancelled',

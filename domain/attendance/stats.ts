@@ -13,7 +13,7 @@ import { engagementOf, sessionsUpTo, type EndedSession } from './totals';
 export type DayRecord = Pick<LiveStatus, 'sessions' | 'frame'>;
 
 /** The minutes of these sessions that had been studied by a time. */
-export const minutesBy = (sessions: EndedSession[], at: number) =>
+const minutesBy = (sessions: EndedSession[], at: number) =>
   sumBy(sessions, ({ inAt, outAt }) =>
     minutesBetween(inAt, Math.min(outAt, at)),
   );

@@ -7,7 +7,7 @@ export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME = 7 * DAY;
 
-export const tidyCode = (typed: string) =>
+const tidyCode = (typed: string) =>
   typed
     .normalize('NFKC')
     .replace(/[\s\p{Pd}\p{Cf}]/gu, '')

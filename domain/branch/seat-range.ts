@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-export const MAX_SEATS_A_RANGE = 500;
+const MAX_SEATS_A_RANGE = 500;
 
 /** "A-01" and "A-03" give. Ends that make no range, or too long a one, give nothing. */
 export function seatRange({ from, to }: { from: string; to: string }) {

@@ -1,6 +1,8 @@
 import { groupBy, sumBy } from 'es-toolkit';
+import { z } from 'zod';
 import type { User } from '../auth/model';
 import type { IsoDate, IsoMonth } from '../common/calendar';
+import { line } from '../common/fields';
 
 export interface MealMenu {
   id: string;
@@ -70,16 +72,18 @@ export interface MealOrder {
 }
 
 /** What a verified webhook says. */
-export interface GatewayEvent {
+export const gatewayEvent = z.object({
   /** The same for each delivery of one event. */
-  id: string;
-  type: 'paid' | 'failed' | 'cancelled' | 'refunded';
-  orderId: string;
-  amount: number;
-  currency: string;
+  id: line(200),
+  type: z.enum(['paid', 'failed', 'cancelled', 'refunded']),
+  orderId: line(200),
+  amount: z.int().min(0),
+  currency: line(3),
   /** Null for a refund that was made in the vendor's own console. */
-  refundId: string | null;
-}
+  refundId: line(200).nullable(),
+});
+
+export type GatewayEvent = z.output<typeof gatewayEvent>;
 
 export interface PaymentEvent extends GatewayEvent {
   outcome: 'applied' | 'ignored' | 'unknownOrder';

@@ -8,7 +8,7 @@ const formatOf = memoize((style: string) => {
 });
 
 /** Digits after the point: 0 for KRW, 2 for USD. */
-export const decimalsOf = (currency: string) =>
+const decimalsOf = (currency: string) =>
   formatOf(`${currency} en`).resolvedOptions().maximumFractionDigits ?? 0;
 
 export const inMajorUnits = (amount: number, currency: string) =>

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { branchDateAt, frameOf, type Schedule } from '../branch/hours';
 import { HOUR, MINUTE, wholeSeconds } from '../common/calendar';
 
-export const SESSION_LENGTH = 30 * MINUTE;
+const SESSION_LENGTH = 30 * MINUTE;
 export const MAX_OPEN_REQUESTS = 3;
 export const MAX_SLOTS = 3;
 export const MAX_DAYS_AHEAD = 90;
@@ -107,7 +107,7 @@ export function isOpenFor(branch: Schedule, at: number) {
 }
 
 /** The times at which it could still take place. */
-export const possibleTimes = ({
+const possibleTimes = ({
   confirmedAt,
   preferredSlots,
   proposal,

@@ -6,7 +6,7 @@ import { releaseStudent } from './branch/leaving';
 import { moveStudent } from './branch/move-student';
 import type { Afterwards } from './common/afterwards';
 import type { Context } from './common/context';
-import { eachDespiteFailures } from './common/failures';
+import { eachDespiteFailures } from './common/each';
 import {
   doc,
   listDue,

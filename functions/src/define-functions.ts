@@ -30,6 +30,12 @@ import { triggers } from './triggers';
 const addressOf = (request: Request) =>
   request.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? request.ip ?? '';
 
+/** The platform logs what a function throws, so it gets an error with no words of the cause. */
+const failedAt = (task: string) => (error: unknown) => {
+  logFailure(task, error);
+  throw new Error('To be tried again.');
+};
+
 const storedIn = (snapshot?: DocumentSnapshot) =>
   snapshot?.exists
     ? fromStored<never>(snapshot.id, snapshot.data()!)
@@ -87,22 +93,19 @@ export function defineFunctions(providers: Providers) {
         const now = Date.parse(time);
         // A retry goes on for a day, but a push that late is no longer news.
         const push = Date.now() - now < HOUR ? providers.push : undefined;
-        try {
-          await follow(
-            { before: storedIn(data?.before), after: storedIn(data?.after) },
-            { now, providers: { ...providers, push } },
-          );
-        } catch (error) {
-          logFailure(`Following ${name}`, error);
-          throw new Error('To be tried again.');
-        }
+        await follow(
+          { before: storedIn(data?.before), after: storedIn(data?.after) },
+          { now, providers: { ...providers, push } },
+        ).catch(failedAt(`Following ${name}`));
       },
     );
 
   return {
     ...mapValues(calls, (_, name) => callable(name)),
-    ...mapValues(jobs, ({ schedule, run }) =>
-      onSchedule({ schedule, timeoutSeconds: 300 }, () => run(context())),
+    ...mapValues(jobs, ({ schedule, run }, name) =>
+      onSchedule({ schedule, timeoutSeconds: 300 }, () =>
+        run(context()).catch(failedAt(name)),
+      ),
     ),
     ...Object.fromEntries(
       Object.entries(triggers).map(([name, follow]) => [

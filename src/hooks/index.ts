@@ -21,6 +21,7 @@ export * from './chat/useConversation';
 export * from './chat/useQueuedMessage';
 export * from './chat/useRooms';
 export * from './chat/useSideIdentity';
+export * from './chat/useUnsent';
 export * from './common/useAction';
 export * from './common/useClock';
 export * from './common/useEdits';

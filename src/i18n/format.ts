@@ -68,8 +68,6 @@ function wordsFor(t: TFunction, language: Language) {
   };
 }
 
-export type Words = ReturnType<typeof wordsFor>;
-
 /** `t`, and how dates, durations and failures read in the current language. */
 export function useWords() {
   const { t, i18n } = useTranslation();

@@ -5,6 +5,7 @@ export * from './branch/branch-service';
 export * from './chat/room-service';
 export * from './chat/send-service';
 export * from './firebase/call-service';
+export * from './firebase/document-service';
 export * from './firebase/feed-service';
 export * from './firebase/network-service';
 export * from './firebase/start-service';

@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { MINUTE } from '../../domain/common/calendar';
+import { DAY, MINUTE } from '../../domain/common/calendar';
 import { logFailure } from '../../functions/src/common/failures';
 import { collection, list } from '../../functions/src/common/store';
 import { jobs } from '../../functions/src/jobs';
@@ -60,10 +61,23 @@ async function outcome() {
     'seat',
     'login',
     'held',
+    'branchId',
+    'branchIds',
+    'closedDates',
   ];
   const records = (await allDocuments()).filter(
     ({ ref }) => ref.parent.id !== 'attempts',
   );
+  const logins = await list(collection('logins'));
+  const { notFound } = await getAuth().getUsers(
+    logins
+      .filter(
+        ({ userId }) =>
+          !Object.values(world.callers).some(caller => caller?.id === userId),
+      )
+      .map(({ authEmail }) => ({ email: authEmail })),
+  );
+  expect(notFound).toEqual([]);
   return [
     world.bank.moneyHeld(),
     records
@@ -115,6 +129,8 @@ test.each(Object.keys(REQUESTS))(
       died = await dyingAt(point, act);
       world.branch.now += 3 * MINUTE;
       await (died && verdictOf(act()));
+      await runJobs();
+      world.branch.now += DAY;
       await runJobs();
       outcomes.push(await outcome());
     }

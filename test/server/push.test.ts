@@ -94,7 +94,7 @@ test('an unknown token is removed, and a failing one stops nobody and asks for a
           : send(...push),
     },
   };
-  await expect(publish()).rejects.toThrow('1 failed');
+  await expect(publish()).rejects.toThrow('offline');
   expect(desk.shownTo(parent)).toHaveLength(1);
   expect(await storedWhere('deviceTokens', 'token', 'gone')).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { originOf } from '../../dev/addresses';
+import { refuseUnless } from '../../domain/common/refusal';
 import declared from '../../firestore.indexes.json';
 
 /** Fields that are never ordered or ranged. A query that ends on one has only equalities, and needs no index of its own. */
@@ -13,6 +14,7 @@ export async function missingIndexes(projectId) {
   const response = await fetch(
     `${originOf('firestore')}/emulator/v1/projects/${projectId}:indexUsage?database=projects/${projectId}/databases/(default)`,
   );
+  refuseUnless(response.ok, 'offline');
   const known = declared.indexes.map(({ collectionGroup, fields }) =>
     shapeOf(collectionGroup, fields),
   );

@@ -8,7 +8,7 @@ import {
 import { addDays, type IsoDate } from '../../../domain/common/calendar';
 import { branchOf, enrolledAt } from '../branch/lookups';
 import type { Context } from '../common/context';
-import { eachDespiteFailures } from '../common/failures';
+import { eachDespiteFailures } from '../common/each';
 import { collection, doc, list, patch, transact } from '../common/store';
 import { openDayBook } from './day-book';
 

@@ -1,7 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 import type { CollectionName } from '../../../domain/collections';
 import type { ChoreOf } from '../../../domain/common/chore';
-import { eachOrFail } from '../common/failures';
+import { eachOrFail } from '../common/each';
 import { collection, deleteAll } from '../common/store';
 
 /** Erases a student's attendance at one branch, whose payments stay without the name. An earlier branch keeps its own records. */

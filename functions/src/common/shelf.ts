@@ -20,5 +20,3 @@ export function createShelf(tx?: Transaction) {
       held.get(ref.path) as T | undefined,
   };
 }
-
-export type Shelf = ReturnType<typeof createShelf>;

@@ -6,7 +6,8 @@ import {
   type OrderChange,
 } from '../../../domain/meals/order-changes';
 import type { Context, Providers } from '../common/context';
-import { eachDespiteFailures, logFailure } from '../common/failures';
+import { eachDespiteFailures } from '../common/each';
+import { logFailure } from '../common/failures';
 import { doc, listDue, readExisting, transact } from '../common/store';
 import { askGateway } from './payment-gateway';
 

@@ -2,7 +2,7 @@ import { chunk, uniqBy } from 'es-toolkit';
 import type { IsoDate } from '../../../domain/common/calendar';
 import type { ChoreOf } from '../../../domain/common/chore';
 import type { Context } from '../common/context';
-import { eachOrFail } from '../common/failures';
+import { eachOrFail } from '../common/each';
 import { collection, list, type Transaction } from '../common/store';
 import { cancelMeals } from './orders';
 

@@ -1,9 +1,11 @@
 import { isEqual, omit } from 'es-toolkit';
 import { documentId } from '../../../domain/common/fields';
+import { gatewayEvent } from '../../../domain/meals/model';
 import { changedOrder } from '../../../domain/meals/order-changes';
 import type { Endpoint } from '../common/http';
 import { idFrom } from '../common/ids';
 import { doc, readAll, transact } from '../common/store';
+import { firstFault } from '../common/validation';
 import { followUp } from './orders';
 
 /** Takes the gateway's webhooks. Each verified event is recorded, and applied once. */
@@ -12,15 +14,19 @@ export const answerGateway: Endpoint = async (
   context,
 ) => {
   const { now, providers } = context;
-  const event = await providers.gateway?.verifyWebhook(
+  const verified = await providers.gateway?.verifyWebhook(
     rawBody ?? Buffer.of(),
     headers,
   );
-  if (!event) {
+  if (!verified) {
     return {
       status: 401,
       body: { error: "The signature is not the gateway's." },
     };
+  }
+  const { data: event, error } = gatewayEvent.safeParse(verified);
+  if (error) {
+    return { status: 400, body: firstFault(error) };
   }
   const order = await transact(async tx => {
     const record = doc('paymentEvents', idFrom(event.id));

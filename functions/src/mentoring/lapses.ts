@@ -8,7 +8,7 @@ import {
 } from '../../../domain/mentoring/model';
 import { branchOf } from '../branch/lookups';
 import type { Context } from '../common/context';
-import { eachOrFail } from '../common/failures';
+import { eachOrFail } from '../common/each';
 import { listDue } from '../common/store';
 import {
   changeRequest,

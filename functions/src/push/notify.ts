@@ -1,10 +1,11 @@
+import { refuseUnless } from '../../../domain/common/refusal';
 import {
   deviceTokenId,
   type PushCategory,
   type PushTarget,
 } from '../../../domain/push/model';
 import type { Providers } from '../common/context';
-import { eachOrFail } from '../common/failures';
+import { eachDespiteFailures } from '../common/each';
 import { idFrom } from '../common/ids';
 import { doc, readById } from '../common/store';
 import { serverWords, type ServerWords } from '../i18n/words';
@@ -26,7 +27,10 @@ const shortened = (text: string) => {
     : text;
 };
 
-/** Pushes to each device of the members who want the category. It tries them all, then throws if any is worth another try. */
+/**
+ * Pushes to each device of the members who want the category. It tries them all, then
+ * throws if over one in twenty failed: a few bad tokens do not repeat a whole broadcast.
+ */
 export async function notify(
   userIds: string[],
   { cause, category, target, text }: News,
@@ -42,7 +46,7 @@ export async function notify(
     'notificationPrefs',
     devices.map(({ id }) => id),
   );
-  await eachOrFail(
+  const failed = await eachDespiteFailures(
     'Sending a push',
     devices.filter(({ id }) => prefs.get(id)?.[category] ?? true),
     async ({ id: userId, token, language }) => {
@@ -59,4 +63,5 @@ export async function notify(
       }
     },
   );
+  refuseUnless(failed.length <= devices.length / 20, 'offline');
 }

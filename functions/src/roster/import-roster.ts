@@ -13,7 +13,7 @@ import {
 import { writeEnrollment } from '../branch/enroll';
 import { branchOf } from '../branch/lookups';
 import type { Handler } from '../common/context';
-import { eachDespiteFailures } from '../common/failures';
+import { eachDespiteFailures } from '../common/each';
 import { newId, transact } from '../common/store';
 import { matchEntries, verdictOn } from './match-entries';
 

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     overflow: 'hidden',
   },
-  note: { maxWidth: '94%', letterSpacing: -0.4 },
+  note: { maxWidth: '100%', letterSpacing: -0.4 },
 });

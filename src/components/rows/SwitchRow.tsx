@@ -29,7 +29,7 @@ export function SwitchRow({
         disabled={disabled}
         onValueChange={onChange}
         trackColor={{ true: accentFill, false: muted }}
-        thumbColor={onAlert}
+        {...{ thumbColor: onAlert, activeThumbColor: onAlert }}
         hitSlop={space.md}
       />
     </Row>

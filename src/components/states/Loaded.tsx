@@ -12,7 +12,7 @@ export interface Loadable<T> {
   retry(): void;
 }
 
-export function Spinner() {
+function Spinner() {
   const { t } = useWords();
   return (
     <ActivityIndicator

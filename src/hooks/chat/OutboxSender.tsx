@@ -2,7 +2,7 @@ import { pick, retry, uniqBy } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { SECOND } from '../../../domain/common/calendar';
 import { isRefusal, refuseUnless } from '../../../domain/common/refusal';
-import type { FileFacts } from '../../../domain/media/attachments';
+import type { Attachment, FileFacts } from '../../../domain/media/attachments';
 import { useDevice } from '../../device';
 import {
   messageDequeued,
@@ -20,6 +20,9 @@ import { useOffline } from '../data/useOffline';
 const isFinal = (error: unknown) =>
   isRefusal(error, 'cannotChat', 'fileTooLarge', 'fileType', 'mediaNotSetUp');
 
+/** By message. An upload outlives a blip in the network, and is not started again beside itself. */
+const uploads = new Map<string, Promise<Attachment>>();
+
 /** Keeps trying one message for as long as it is mounted. */
 function Delivery({ id }: { id: string }) {
   const { dispatch, getState } = usePhoneStore();
@@ -35,7 +38,17 @@ function Delivery({ id }: { id: string }) {
       )
       .finally(() => dispatch(uploadEnded(id)));
     dispatch(queuedMessageChanged({ id, attachment }));
+    if (!getState().outbox.messages.some(message => message.id === id)) {
+      await media.remove(attachment.key);
+    }
     return attachment;
+  }
+
+  function uploadOnce(file: FileFacts) {
+    const running =
+      uploads.get(id) ?? upload(file).finally(() => uploads.delete(id));
+    uploads.set(id, running);
+    return running;
   }
 
   const attempt = useEffectEvent(async (signal: AbortSignal) => {
@@ -43,7 +56,7 @@ function Delivery({ id }: { id: string }) {
       queued => queued.id === id,
     )!;
     const attachment =
-      message.attachment ?? (message.file && (await upload(message.file)));
+      message.attachment ?? (message.file && (await uploadOnce(message.file)));
     if (!signal.aborted) {
       await sendMessage({
         ...pick(message, ['id', 'roomId', 'sideId', 'text']),

@@ -9,7 +9,7 @@ import { useDevice } from '../../device';
 import { draftChanged, messageQueued, type QueuedMessage } from '../../redux';
 import { newId } from '../../services';
 import { useMember } from '../auth/useSession';
-import { useUnsent } from './useRooms';
+import { useUnsent } from './useUnsent';
 
 export function useComposer(room: ChatRoom) {
   const dispatch = useDispatch();

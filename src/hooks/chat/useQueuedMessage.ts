@@ -7,10 +7,12 @@ import {
   usePhoneState,
   type QueuedMessage,
 } from '../../redux';
+import { useVendors } from '../common/useVendors';
 
-export function useQueuedMessage({ id, file }: QueuedMessage) {
+export function useQueuedMessage({ id, file, attachment }: QueuedMessage) {
+  const { media } = useVendors();
   const dispatch = useDispatch();
-  const { keptFiles } = useDevice();
+  const { keptFiles, reportCrash } = useDevice();
   const { data: uri } = useQuery({
     queryKey: ['kept', id],
     queryFn: () => keptFiles.locate(id),
@@ -20,10 +22,15 @@ export function useQueuedMessage({ id, file }: QueuedMessage) {
   return {
     file: file && { ...file, uri: uri ?? '' },
     percent: usePhoneState(({ uploads }) => uploads[id]),
-    remove: () => dispatch(messageDequeued(id)),
+    remove() {
+      dispatch(messageDequeued(id));
+      if (attachment) {
+        media?.remove(attachment.key).catch(reportCrash);
+      }
+    },
   };
 }
 
 /** A message in a room: stored, or still on this phone. */
 export type ChatLine = Message | QueuedMessage;
-export type QueuedLine = QueuedMessage;
+export type { QueuedMessage };

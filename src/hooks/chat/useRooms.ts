@@ -1,5 +1,4 @@
 import { roomIdOf, type ChatRoom } from '../../../domain/chat/model';
-import { usePhoneState } from '../../redux';
 import { call, roomFeed, roomsFeed, unreadCountFeed } from '../../services';
 import { useMember } from '../auth/useSession';
 import { useAction } from '../common/useAction';
@@ -32,14 +31,4 @@ export function useOpenRoom(onOpen: (roomId: string) => void) {
     }
     return roomId;
   }, onOpen);
-}
-
-/** What this phone still holds for a room. */
-export function useUnsent(roomId: string) {
-  return {
-    draft: usePhoneState(({ outbox }) => outbox.drafts[roomId] ?? ''),
-    queued: usePhoneState(({ outbox }) =>
-      outbox.messages.findLast(message => message.roomId === roomId),
-    ),
-  };
 }

@@ -9,6 +9,7 @@ import {
 } from '../../../domain/media/attachments';
 import type { Loadable } from '../../components';
 import { useDevice } from '../../device';
+import { newId } from '../../services';
 import { useAction } from '../common/useAction';
 import { useVendors } from '../common/useVendors';
 
@@ -20,7 +21,10 @@ function useLocate(file: AnyFile) {
   const { documents } = useDevice();
   return async () => {
     if ('uri' in file) {
-      return file.uri;
+      // A viewer goes by the file's extension, which a picked or kept copy lacks.
+      return isPhoto(file)
+        ? file.uri
+        : documents.download(file.uri, { ...file, key: newId() });
     }
     refuseUnless(media, 'mediaNotSetUp');
     const url = await media.url(file.key);

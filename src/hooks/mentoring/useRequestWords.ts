@@ -10,10 +10,12 @@ import { useBranch } from '../branch/useScope';
 export function useRequestWords(request: SessionRequest) {
   const { t, dateAndTime } = useWords();
   const { timezone } = useBranch(request.branchId);
-  const isStudent = useMember().role === 'student';
+  const { role } = useMember();
   const { type, subject, status, proposal, endedBy, declineReason } = request;
   const at = startOf(request);
-  const times = status === 'requested' ? request.preferredSlots : [at];
+  // A teacher's card lists the preferred times as buttons.
+  const preferred = role === 'teacher' ? [] : request.preferredSlots;
+  const times = status === 'requested' ? preferred : [at];
   const tone = (
     {
       requested: 'warning',
@@ -40,7 +42,9 @@ export function useRequestWords(request: SessionRequest) {
     ]).join('\n'),
     tag: proposal
       ? ({
-          label: t(isStudent ? 'mentoring.yourTurn' : 'mentoring.proposed'),
+          label: t(
+            role === 'student' ? 'mentoring.yourTurn' : 'mentoring.proposed',
+          ),
           tone: 'warning',
         } as const)
       : { label: t(`mentoring.status.${status}`), tone },

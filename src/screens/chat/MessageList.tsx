@@ -9,14 +9,14 @@ import {
   useClock,
   useQueuedMessage,
   type ChatLine,
-  type QueuedLine,
+  type QueuedMessage,
 } from '../../hooks';
 import { useWords } from '../../i18n';
 import { space } from '../../themes';
 import { dotted } from '../../utils';
 import { FileTile } from '../media/FileTile';
 
-function QueuedBubble({ message }: { message: QueuedLine }) {
+function QueuedBubble({ message }: { message: QueuedMessage }) {
   const { t } = useWords();
   const confirm = useConfirm();
   const { file, percent, remove } = useQueuedMessage(message);

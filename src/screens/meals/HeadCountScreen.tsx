@@ -71,13 +71,11 @@ export function HeadCountScreen({
   const [refunding, setRefunding] = useState<Person | null>(null);
   const menu = kitchen.data?.find(one => one.date === day);
   const diners = sortedBy(
-    kitchen
-      .ordersOn(day, 'paid')
-      .map(({ id, studentId, studentName }) => ({
-        id,
-        name: students[studentId]?.name ?? studentName,
-        seat: students[studentId]?.seat ?? '',
-      })),
+    kitchen.ordersOn(day, 'paid').map(({ id, studentId, studentName }) => ({
+      id,
+      name: students[studentId]?.name ?? studentName,
+      seat: students[studentId]?.seat ?? '',
+    })),
     ({ seat, name }) => seat + name,
   );
   const pending = kitchen.ordersOn(day, 'pending').length;

@@ -5,12 +5,8 @@ import {
 } from '../../../domain/announcements/model';
 import type { User } from '../../../domain/auth/model';
 import { refuseUnless } from '../../../domain/common/refusal';
-import {
-  docFeed,
-  docRef,
-  joinedFeeds,
-  listFeed,
-} from '../firebase/feed-service';
+import { docRef } from '../firebase/document-service';
+import { docFeed, joinedFeeds, listFeed } from '../firebase/feed-service';
 import { writeNow } from '../firebase/write-service';
 
 export const announcementsFeed = (branchId: string, limit: number) =>

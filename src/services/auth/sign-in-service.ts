@@ -13,8 +13,9 @@ import { isEmailLogin } from '../../../domain/auth/credentials';
 import type { User } from '../../../domain/auth/model';
 import { codeOf, Refusal } from '../../../domain/common/refusal';
 import { call } from '../firebase/call-service';
+import { dataOf, docRef } from '../firebase/document-service';
 import { asRefusal } from '../firebase/errors';
-import { dataOf, docFeed, docRef } from '../firebase/feed-service';
+import { docFeed } from '../firebase/feed-service';
 
 export type Credentials =
   { token: string } | { login: string; password: string };

@@ -2,7 +2,8 @@ import { sumBy } from 'es-toolkit';
 import { serverTimestamp, setDoc } from 'firebase/firestore';
 import type { User } from '../../../domain/auth/model';
 import { deskOf, readMarkId } from '../../../domain/chat/model';
-import { docFeed, docRef, listFeed, mapFeed } from '../firebase/feed-service';
+import { docRef } from '../firebase/document-service';
+import { docFeed, listFeed, mapFeed } from '../firebase/feed-service';
 
 export const roomsFeed = ({ id, role, branchId }: User, limit: number) =>
   listFeed('chatRooms', {

@@ -1,18 +1,16 @@
 import {
   collection,
-  doc,
   getFirestore,
   limit,
   onSnapshot,
   orderBy,
   query,
   where,
-  type DocumentSnapshot,
   type OrderByDirection,
   type WhereFilterOp,
 } from 'firebase/firestore';
 import type { CollectionName, Collections } from '../../../domain/collections';
-import { fromStored } from '../../../domain/common/instants';
+import { dataOf, docRef } from './document-service';
 import { asRefusal } from './errors';
 
 export interface FeedSink<T> {
@@ -44,14 +42,6 @@ export interface Selection<N extends CollectionName> {
 }
 
 const WITH_METADATA = { includeMetadataChanges: true };
-
-export const docRef = (name: CollectionName, id: string) =>
-  doc(getFirestore(), name, id);
-
-export const newId = () => doc(collection(getFirestore(), 'users')).id;
-
-export const dataOf = <T>(snapshot: DocumentSnapshot) =>
-  fromStored<T>(snapshot.id, snapshot.data({ serverTimestamps: 'estimate' })!);
 
 export const docFeed = <N extends CollectionName>(
   name: N,

@@ -5,7 +5,7 @@ import type { Language } from '../../../domain/common/fields';
 import { deviceTokenId } from '../../../domain/push/model';
 import type { PushReceiver } from '../../../domain/push/push-service';
 import { storage } from '../../utils';
-import { docRef, newId } from '../firebase/feed-service';
+import { docRef, newId } from '../firebase/document-service';
 
 const TOKEN_KEY = 'push-token';
 

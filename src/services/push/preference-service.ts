@@ -1,7 +1,8 @@
 import { setDoc } from 'firebase/firestore';
 import type { PushCategory } from '../../../domain/push/model';
+import { docRef } from '../firebase/document-service';
 import { rethrowAsRefusal } from '../firebase/errors';
-import { docFeed, docRef } from '../firebase/feed-service';
+import { docFeed } from '../firebase/feed-service';
 
 export const notificationPrefsFeed = (memberId: string) =>
   docFeed('notificationPrefs', memberId);
