@@ -17,10 +17,12 @@ service cloud.firestore {
       return member.active && member.login != null;
     }
 
+    function isCurrent(caller) {
+      return isJoined(caller) && request.auth.token.auth_time >= caller.validSince;
+    }
+
     function isMember() {
-      return request.auth != null
-        && isJoined(me())
-        && request.auth.token.auth_time >= me().validSince;
+      return request.auth != null && isCurrent(me());
     }
 
     function isSelf(userId) {
@@ -66,15 +68,16 @@ service cloud.firestore {
         && file.sizeBytes <= 20 * 1024 * 1024;
     }
 
-    function mySides() {
-      return me().role == 'teacher'
-        ? [request.auth.uid, 'desk:' + me().branchId]
+    function sidesOf(caller) {
+      return caller.role == 'teacher'
+        ? [request.auth.uid, 'desk:' + caller.branchId]
         : [request.auth.uid];
     }
 
     // A room's id is its two sides, so this needs no look-up.
     function isInRoom(roomId) {
-      return isMember() && roomId.split('_').hasAny(mySides());
+      let caller = me();
+      return isCurrent(caller) && roomId.split('_').hasAny(sidesOf(caller));
     }
 
     function roomExists(roomId) {
@@ -186,7 +189,7 @@ service cloud.firestore {
     match /chatRooms/{roomId} {
       allow get: if isInRoom(roomId);
       allow list: if isMember()
-        && (resource.data.memberIds.hasAny(mySides()) || request.auth.uid in resource.data.unreadBy);
+        && (resource.data.memberIds.hasAny(sidesOf(me())) || request.auth.uid in resource.data.unreadBy);
     }
 
     match /messages/{messageId} {
@@ -198,31 +201,33 @@ service cloud.firestore {
         return one.role == 'teacher' ? one.branchId in other.branchIds : otherId in one.studentIds;
       }
 
-      function mayChat(other, otherId) {
+      function mayChat(caller, other, otherId) {
         return isJoined(other)
-          && (reaches(me(), other, otherId) || reaches(other, me(), request.auth.uid));
+          && (reaches(caller, other, otherId) || reaches(other, caller, request.auth.uid));
       }
 
-      function isOpen(roomId, sideId) {
+      function isOpen(caller, roomId, sideId) {
         let otherId = roomId.split('_').removeAll([sideId])[0];
         return sideId.matches('desk:.*') ? usesDesk(user(otherId), sideId)
-          : otherId.matches('desk:.*') ? usesDesk(me(), otherId)
-          : mayChat(user(otherId), otherId);
+          : otherId.matches('desk:.*') ? usesDesk(caller, otherId)
+          : mayChat(caller, user(otherId), otherId);
       }
 
       function maySend(data) {
-        return isSelf(data.senderId)
+        let caller = me();
+        return isCurrent(caller)
+          && data.senderId == request.auth.uid
           && hasFields(data, ['roomId', 'senderId', 'senderName', 'sideId', 'text', 'attachment', 'sentAt', 'readAt'])
-          && data.senderName == me().name
+          && data.senderName == caller.name
           && data.sentAt == request.time
           && data.readAt == null
           && (data.text != null || data.attachment != null)
           && (data.text == null || isText(data.text, 2000))
           && (data.attachment == null || isAttachment(data.attachment))
-          && data.sideId in mySides()
+          && data.sideId in sidesOf(caller)
           && data.sideId in data.roomId.split('_')
           && roomExists(data.roomId)
-          && isOpen(data.roomId, data.sideId);
+          && isOpen(caller, data.roomId, data.sideId);
       }
 
       allow get: if isMissing();

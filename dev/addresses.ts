@@ -8,7 +8,6 @@ export const PORTS = {
   auth: 9099,
   firestore: 8080,
   functions: 5001,
-  hub: 4400,
   desk: 5180,
   app: 5173,
 };

@@ -41,14 +41,31 @@ interface Traced {
   day: StudentDay | null;
 }
 
+const eventId = (branchId: string, { badge, direction, at }: DoorEvent) =>
+  idFrom(branchId, badge, direction, at);
+
+/** The day that each badge last touched. It only says what to fetch early, and decides nothing. */
+const lastDays = new Map<string, StudentDay>();
+
+/** The documents that an event will probably need. */
+export function likelyDocs(branchId: string, event: DoorEvent) {
+  const day = lastDays.get(`${branchId} ${event.badge}`);
+  return [
+    badgeDoc(branchId, event.badge),
+    doc('terminalEvents', eventId(branchId, event)),
+    ...(day ? dayDocs(day) : []),
+  ];
+}
+
 async function recordTogether(
   tx: Transaction,
   branch: Branch,
   traced: Traced[],
   now: number,
+  shelf = createShelf(tx),
 ) {
   const days = traced.flatMap(({ day }) => day ?? []);
-  const shelf = createShelf(tx);
+
   await shelf.fetch([
     ...traced.map(({ id }) => doc('terminalEvents', id)),
     ...days.flatMap(dayDocs),
@@ -117,14 +134,17 @@ export async function recordEvents(
 ) {
   await shelf.fetch(uploads.map(({ badge }) => badgeDoc(branch.id, badge)));
   const traced = uploads.map((upload): Traced => {
-    const { badge, direction, at } = upload;
+    const { badge, at } = upload;
     const holders = shelf.get(badgeDoc(branch.id, badge))?.holders ?? [];
     const studentId = holderAt(at, holders);
     const day = studentId
       ? { studentId, date: branchDateAt(branch, at) }
       : null;
+    if (day) {
+      lastDays.set(`${branch.id} ${badge}`, day);
+    }
     return {
-      id: idFrom(branch.id, badge, direction, at),
+      id: eventId(branch.id, upload),
       upload,
       holders,
       day,
@@ -137,7 +157,9 @@ export async function recordEvents(
   );
   const results = await Promise.all(
     chunk(Object.values(byBadge), BADGES_A_TRANSACTION).map(groups =>
-      transact(tx => recordTogether(tx, branch, groups.flat(), now)),
+      shelf.tx
+        ? recordTogether(shelf.tx, branch, groups.flat(), now, shelf)
+        : transact(tx => recordTogether(tx, branch, groups.flat(), now)),
     ),
   );
   const outcomes = new Map(results.flat());

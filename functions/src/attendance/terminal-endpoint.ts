@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { doorEvent, MAX_BATCH } from '../../../domain/attendance/door-event';
 import type { Terminal } from '../../../domain/branch/model';
 import { MINUTE } from '../../../domain/common/calendar';
-import { badgeDoc } from '../branch/badges';
 import { claimOf } from '../branch/terminal-keys';
 import type { Endpoint } from '../common/http';
 import { createShelf } from '../common/shelf';
-import { doc } from '../common/store';
+import { doc, transact, type Transaction } from '../common/store';
 import { firstFault } from '../common/validation';
-import { recordEvents } from './record-events';
+import { likelyDocs, recordEvents } from './record-events';
 
 const UNAUTHORIZED = {
   status: 401,
@@ -62,32 +61,40 @@ export const answerTerminal: Endpoint = async ({ headers, body }, { now }) => {
   }
   const { events, faults, refusal } = readBody(body);
 
-  // Most requests hold one tap, so its badge comes along with the key's check.
-  const shelf = createShelf();
   const [terminalDoc, branchDoc] = [
     doc('terminals', claim.terminalId),
     doc('branches', claim.branchId),
   ];
-  await shelf.fetch([
-    terminalDoc,
-    branchDoc,
-    ...events.slice(0, 1).map(({ badge }) => badgeDoc(claim.branchId, badge)),
-  ]);
-  const [terminal, branch] = [shelf.get(terminalDoc), shelf.get(branchDoc)];
-  if (!terminal || !branch || !claim.opens(terminal)) {
+
+  const take = async (tx?: Transaction) => {
+    const shelf = createShelf(tx);
+    await shelf.fetch([
+      terminalDoc,
+      branchDoc,
+      ...(tx ? likelyDocs(claim.branchId, events[0]!) : []),
+    ]);
+    const [terminal, branch] = [shelf.get(terminalDoc), shelf.get(branchDoc)];
+    if (!terminal || !branch || !claim.opens(terminal)) {
+      return null;
+    }
+    const uploads = events.map(event => ({
+      ...event,
+      terminalId: terminal.id,
+    }));
+    return {
+      terminal,
+      outcomes: await recordEvents(branch, uploads, now, shelf),
+    };
+  };
+
+  // Most requests hold one tap. Its key is checked in its own transaction, for one read and one commit.
+  const taken = await (events.length === 1 ? transact(take) : take());
+  if (!taken) {
     return UNAUTHORIZED;
   }
-  if (refusal) {
-    return refusal;
-  }
-
-  const uploads = events.map(event => ({ ...event, terminalId: terminal.id }));
-  const [outcomes] = await Promise.all([
-    recordEvents(branch, uploads, now, shelf),
-    noteHeardFrom(terminal, now),
-  ]);
+  await noteHeardFrom(taken.terminal, now);
   const results = faults.map(fault =>
-    fault ? { outcome: 'invalid', ...fault } : outcomes.shift(),
+    fault ? { outcome: 'invalid', ...fault } : taken.outcomes.shift(),
   );
-  return { status: 200, body: { results } };
+  return refusal || { status: 200, body: { results } };
 };

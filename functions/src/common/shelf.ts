@@ -9,6 +9,7 @@ import { readAll, type Transaction } from './store';
 export function createShelf(tx?: Transaction) {
   const held = new Map<string, object | undefined>();
   return {
+    tx,
     async fetch(refs: DocumentReference<object>[]) {
       const missing = uniqBy(refs, ({ path }) => path).filter(
         ({ path }) => !held.has(path),

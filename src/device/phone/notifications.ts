@@ -6,7 +6,7 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { escape } from 'es-toolkit';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { requestNotifications } from 'react-native-permissions';
 import type { PushMessage } from '../../../domain/push/model';
 import { i18n } from '../../i18n';
@@ -78,6 +78,13 @@ export const notifications: Notifications = {
       },
       ios: { sound: 'default' },
     });
+    // In the foreground the app keeps the badge true itself.
+    if (
+      AppState.currentState !== 'active' &&
+      (category === 'chat' || category === 'announcements')
+    ) {
+      await notifee.incrementBadgeCount();
+    }
   },
   onTap(handler) {
     onTap = handler;
