@@ -10,6 +10,8 @@ export interface Side {
   /** Empty once the account is deleted. */
   name: string;
   role: Role | 'desk';
+  /** A parent's children at the other side's branch. */
+  about?: string | null;
 }
 
 export interface ChatRoom {
@@ -23,6 +25,8 @@ export interface ChatRoom {
   /** By reader, for those who have any. Each teacher reads a desk's room for themselves. */
   unread: Record<string, number>;
   unreadBy: string[];
+  /** Rises with each recount, so that a slower one that began earlier cannot overwrite it. */
+  recounts: number;
 }
 
 export interface Message {

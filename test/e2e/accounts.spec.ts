@@ -112,6 +112,8 @@ test('a parent adds a child of another branch, and switches between the two', as
     'Invitation code': `Hana Lee 님, 초대 코드 ${code}을(를) 입력해 주세요.`,
   });
   await app.press('Link child');
+  await app.shows('Seoyeon Kim');
+  await app.press('Back');
   await app.press('Home');
   await app.shows('Seoyeon Kim', /Hillside branch/);
   await app.press('Minjun', 'radio');

@@ -9,6 +9,7 @@ import { MEGABYTE } from '../../domain/media/attachments';
 import { epochSeconds } from '../../functions/src/auth/accounts';
 import { doc } from '../../functions/src/common/store';
 import { stored, storedWhere } from '../support/branch';
+import { isBackend } from '../support/chromium';
 import { expect, test } from './fixtures';
 
 async function inRoom(branch, phone) {
@@ -296,4 +297,21 @@ test('200 messages arrive once each and in order, through cuts and restarts', as
     await app.press(/^Jiho Park/);
   }
   await expect.poll(sent, { timeout: 90_000 }).toEqual(texts);
+});
+
+test('a message that signing out deleted is not sent when its writer signs in again', async ({
+  branch,
+  phone,
+}) => {
+  const { app, parent, sent } = await inRoom(branch, phone);
+  await app.route(isBackend, route => route.abort());
+  await app.say('Private');
+  await app.goOffline();
+  await app.press('Back');
+  await app.signOut();
+  await app.goOnline();
+  await app.signIn(parent);
+  await app.chatWith(/Jiho Park/);
+  await app.say('Later');
+  await expect.poll(sent).toEqual(['Later']);
 });

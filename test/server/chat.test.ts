@@ -64,6 +64,9 @@ test('at the desk each teacher has their own count, and the first to read sets r
   ];
   expect(await stored('chatRooms', roomId)).toMatchObject({
     lastMessage: { text: 'Minjun is ill' },
+    sides: expect.arrayContaining([
+      expect.objectContaining({ about: 'Minjun Kim' }),
+    ]),
     unread: { [teacher.id]: 2, [branch.manager.id]: 2 },
   });
   expect(desk.shownTo(teacher)).toEqual([

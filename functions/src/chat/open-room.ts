@@ -23,6 +23,7 @@ export const openRoom: Handler<'openRoom'> = async (
         lastMessage: null,
         unread: {},
         unreadBy: [],
+        recounts: 0,
       });
     }
   });

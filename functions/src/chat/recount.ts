@@ -1,17 +1,18 @@
-import { compact, isEqual, pick } from 'es-toolkit';
-import type { Query } from 'firebase-admin/firestore';
+import { compact, pick, retry } from 'es-toolkit';
+import { GrpcStatus, type Query } from 'firebase-admin/firestore';
 import type { User } from '../../../domain/auth/model';
 import {
   readMarkId,
   type Message,
   type ReadMark,
 } from '../../../domain/chat/model';
+import { toStored } from '../../../domain/common/instants';
+import { codeOf } from '../../../domain/common/refusal';
 import {
   collection,
   doc,
   list,
   patch,
-  read,
   readAll,
   transact,
 } from '../common/store';
@@ -75,35 +76,44 @@ async function countUnread(
 
 /**
  * Works a room's summary out afresh, so that it is right however often and in
- * whatever order this runs. Only the room is locked, and no sender waits for it.
+ * whatever order this runs. It locks nothing, and starts again if another got there first.
  */
 export const recountRoom = (roomId: string) =>
-  transact(async tx => {
-    const room = await read(doc('chatRooms', roomId), tx);
-    if (!room) {
-      return undefined;
-    }
-    const [one, other] = room.memberIds as [string, string];
-    const { open, sides, readersOf } = await readSides(room.memberIds);
-    const [[last], ...counts] = await Promise.all([
-      list(messagesIn(roomId).orderBy('sentAt', 'desc').limit(1)),
-      countUnread(roomId, one, readersOf(other)),
-      countUnread(roomId, other, readersOf(one)),
-    ]);
-    const unread = Object.fromEntries(
-      counts.flat().filter(([, count]) => count > 0),
-    );
-    const current = {
-      ...room,
-      open,
-      sides,
-      unread,
-      unreadBy: Object.keys(unread),
-      lastMessageAt: last?.sentAt ?? null,
-      lastMessage: last ? pick(last, ['text', 'attachment']) : null,
-    };
-    if (!isEqual(current, room)) {
-      tx.set(doc('chatRooms', roomId), current);
-    }
-    return { room: current, readersOf };
-  });
+  retry(
+    async () => {
+      const snapshot = await doc('chatRooms', roomId).get();
+      const room = snapshot.data();
+      if (!room) {
+        return undefined;
+      }
+      const [one, other] = room.memberIds as [string, string];
+      const { open, sides, readersOf } = await readSides(room.memberIds);
+      const [[last], ...counts] = await Promise.all([
+        list(messagesIn(roomId).orderBy('sentAt', 'desc').limit(1)),
+        countUnread(roomId, one, readersOf(other)),
+        countUnread(roomId, other, readersOf(one)),
+      ]);
+      const unread = Object.fromEntries(
+        counts.flat().filter(([, count]) => count > 0),
+      );
+      const current = {
+        ...room,
+        recounts: room.recounts + 1,
+        open,
+        sides,
+        unread,
+        unreadBy: Object.keys(unread),
+        lastMessageAt: last?.sentAt ?? null,
+        lastMessage: last ? pick(last, ['text', 'attachment']) : null,
+      };
+      await snapshot.ref.update(toStored(current), {
+        lastUpdateTime: snapshot.updateTime,
+      });
+      return { room: current, readersOf };
+    },
+    {
+      retries: 30,
+      delay: tries => Math.random() * 20 * tries,
+      shouldRetry: error => codeOf(error) === GrpcStatus.FAILED_PRECONDITION,
+    },
+  );

@@ -14,6 +14,17 @@ export async function readSides(sideIds: string[]) {
     ...teacherIds,
   ]);
   const [one, other] = compact(sideIds.map(id => users.get(id)));
+  const staffBranchId =
+    branchId ?? [one, other].find(user => user?.role === 'teacher')?.branchId;
+  const parent = [one, other].find(user => user?.role === 'parent');
+  const children = await readById(
+    'students',
+    (staffBranchId && parent?.studentIds) || [],
+  );
+  const about = [...children.values()]
+    .filter(child => child.branchId === staffBranchId)
+    .map(({ name }) => name)
+    .join(', ');
   return {
     open: Boolean(
       one &&
@@ -26,6 +37,7 @@ export async function readSides(sideIds: string[]) {
             id,
             name: users.get(id)?.name ?? '',
             role: users.get(id)?.role ?? 'parent',
+            about: id === parent?.id ? about : null,
           },
     ),
     readersOf: (sideId: string) =>

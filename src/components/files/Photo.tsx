@@ -1,8 +1,10 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SECOND } from '../../../domain/common/calendar';
 import { useWords } from '../../i18n';
 import { Icon } from '../icons/Icon';
+import { Text } from '../texts/Text';
 
 interface PhotoProps extends Pick<ImageProps, 'contentFit'> {
   uri: string | undefined;
@@ -11,17 +13,29 @@ interface PhotoProps extends Pick<ImageProps, 'contentFit'> {
 /** Fills its parent. Photos stay out of the disk cache, so none outlasts a sign-in. */
 export function Photo({ uri, contentFit }: PhotoProps) {
   const { t } = useWords();
-  const [loaded, setLoaded] = useState(false);
+  const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
+  useEffect(() => {
+    if (state === 'failed') {
+      const retry = setTimeout(() => setState('loading'), 5 * SECOND);
+      return () => clearTimeout(retry);
+    }
+  }, [state]);
   return (
     <View style={styles.frame}>
-      {!loaded && <Icon name="image" tone="muted" size={36} />}
-      {uri ? (
+      {state !== 'shown' && <Icon name="image" tone="muted" size={36} />}
+      {state === 'failed' && (
+        <Text size="small" tone="muted" centered>
+          {t('common.loadFailed')}
+        </Text>
+      )}
+      {uri && state !== 'failed' ? (
         <Image
           source={{ uri }}
           accessibilityLabel={t('files.photo')}
           cachePolicy="memory"
           contentFit={contentFit}
-          onLoad={() => setLoaded(true)}
+          onLoad={() => setState('shown')}
+          onError={() => setState('failed')}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -8,13 +8,8 @@ import { useDirectory } from '../branch/useDirectory';
 import { useScope } from '../branch/useScope';
 import { useLive, type Live } from '../data/useLive';
 
-export interface ChatContact extends Side {
-  /** A parent's children at the branch, or a student's seat. */
-  about?: string | null;
-}
-
 /** Whom the member can start a chat with. */
-export function useContacts(): Live<ChatContact[]> {
+export function useContacts(): Live<Side[]> {
   const member = useMember();
   const { branch, student, students } = useScope();
   const teaches = member.role === 'teacher';

@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { sidesFor, type ChatRoom } from '../../../domain/chat/model';
 import { usePhoneState } from '../../redux';
-import { markRoomRead, messagesFeed } from '../../services';
+import { hushPushes, markRoomRead, messagesFeed } from '../../services';
 import { useMember } from '../auth/useSession';
 import { useInForeground } from '../common/useInForeground';
 import { usePaged } from '../data/usePaged';
@@ -31,6 +31,11 @@ export function useConversation(room: ChatRoom) {
   );
 
   const [focused, inForeground] = [useIsFocused(), useInForeground()];
+  useEffect(
+    () => (focused && inForeground ? hushPushes(room.id) : undefined),
+    [focused, inForeground, room.id],
+  );
+
   const newest = stored.data?.find(
     ({ sideId }) => sideId !== sidesFor(room, memberId).own.id,
   );

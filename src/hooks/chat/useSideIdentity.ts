@@ -1,7 +1,7 @@
 import type { Side } from '../../../domain/chat/model';
 import type { IdentityProps } from '../../components';
 import { useWords } from '../../i18n';
-import { givenName } from '../../utils';
+import { dotted, givenName } from '../../utils';
 import { useMember } from '../auth/useSession';
 import { useScope } from '../branch/useScope';
 
@@ -10,7 +10,7 @@ export function useSideIdentity() {
   const { t } = useWords();
   const { students } = useScope();
   const isParent = useMember().role === 'parent';
-  return ({ id, name, role }: Side): IdentityProps => {
+  return ({ id, name, role, about }: Side): IdentityProps => {
     if (role === 'desk') {
       return { name, icon: 'building', detail: t('chat.desk') };
     }
@@ -25,6 +25,6 @@ export function useSideIdentity() {
       (isParent
         ? t('chat.homeroomOf', { name: givenName(pupil.name) })
         : t('members.homeroom'));
-    return { name, detail: homeroom ?? t(`roles.${role}`) };
+    return { name, detail: homeroom ?? dotted(t(`roles.${role}`), about) };
   };
 }

@@ -11,6 +11,8 @@ export function usePaged<T>(
 ) {
   const [limit, setLimit] = useState(first);
   const grown = limit > first;
+  // The first page is the one that is saved, so it stays live.
+  useLive(feedOf(first), { keep });
   const live = useLive(feedOf(limit), { bridge: grown, keep: keep && !grown });
   const hasMore = (live.data?.length ?? 0) >= limit;
   return {

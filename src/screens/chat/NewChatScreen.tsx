@@ -14,7 +14,7 @@ import {
 } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
-import { dotted, matchesSearch } from '../../utils';
+import { matchesSearch } from '../../utils';
 import { ChildSwitcher } from '../home/ChildSwitcher';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
@@ -49,7 +49,7 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
       renderItem={({ item }) => (
         <PersonRow
           {...identityOf(item)}
-          detail={dotted(identityOf(item).detail, item.about)}
+
           onPress={() => open.run(item.id)}
         />
       )}

@@ -1,20 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { extensionOf, isPhoto } from '../../../domain/media/attachments';
 import { Card, Icon, Photo, Row, Text } from '../../components';
-import { useFileUri, useOffline, useOpenFile, type AnyFile } from '../../hooks';
+import { useFileUri, useOpenFile, type AnyFile } from '../../hooks';
 import { useWords } from '../../i18n';
 import { space } from '../../themes';
 import { dotted } from '../../utils';
 
 function Thumbnail({ file }: { file: AnyFile }) {
-  // A photo that could not load gets another try when the network returns.
-  return (
-    <Photo
-      key={String(useOffline())}
-      uri={useFileUri(file).data}
-      contentFit="cover"
-    />
-  );
+  return <Photo uri={useFileUri(file).data} contentFit="cover" />;
 }
 
 /** A photo, or a document's name and size. A tap opens it. */

@@ -12,5 +12,5 @@ export const writeNow = (work: (tx: Transaction) => unknown) =>
     async tx => {
       await work(tx);
     },
-    { maxAttempts: 2 },
+    { maxAttempts: 1 },
   ).catch(rethrowAsRefusal);

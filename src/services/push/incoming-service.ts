@@ -7,6 +7,16 @@ import { storage } from '../../utils';
 const SHOWN_KEY = 'pushes-shown';
 const REMEMBERED = 200;
 
+const inSight = new Set<string>();
+
+/** Pushes about a record are not shown while the member looks at it. Gives a function that ends this. */
+export function hushPushes(targetId: string) {
+  inSight.add(targetId);
+  return () => {
+    inSight.delete(targetId);
+  };
+}
+
 /**
  * Shows each push once, and only to the member whom it is for. The entry calls
  * this, because a push can start the bundle with no screen.
@@ -32,7 +42,9 @@ export function showPushes(
         SHOWN_KEY,
         JSON.stringify(shown.slice(-REMEMBERED)),
       );
-      await notifications.show(message);
+      if (!inSight.has(message.target.id)) {
+        await notifications.show(message);
+      }
     }
   });
 }
