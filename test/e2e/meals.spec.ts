@@ -68,7 +68,7 @@ test('check 8: five meals at 5,000 are paid in the window, and a push arrives', 
   await teacher.shows('1 meal', 'Minjun Kim', 'A-12');
   await teacher.press('Withdraw menu');
   await teacher.confirm('Withdraw menu');
-  await app.shows('Menu withdrawn');
+  await app.shows('Menu withdrawn · Eunji Han');
 });
 
 test('check 9: cancelling in the window cancels the order, and paying again works', async ({
