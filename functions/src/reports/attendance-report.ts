@@ -1,16 +1,14 @@
 import { groupBy, memoize, pick, sortBy } from 'es-toolkit';
-import { ATTENDANCES } from '../../../domain/attendance/model';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { ATTENDANCES, type DailyStat } from '../../../domain/attendance/model';
 import { lacksExit } from '../../../domain/attendance/presence';
 import { sumTotals } from '../../../domain/attendance/stats';
 import { totalsUpTo } from '../../../domain/attendance/totals';
-import {
-  clockTimeAt,
-  datesIn,
-  monthRange,
-} from '../../../domain/common/calendar';
+import { clockTimeAt, monthRange } from '../../../domain/common/calendar';
+import { fromStored } from '../../../domain/common/instants';
 import { branchOf } from '../branch/lookups';
 import type { Handler } from '../common/context';
-import { collection, list, readById } from '../common/store';
+import { collection, readById } from '../common/store';
 import { serverWords } from '../i18n/words';
 import { workbook } from './workbook';
 
@@ -22,28 +20,39 @@ export const attendanceReport: Handler<'attendanceReport'> = async (
   const { id: branchId, timezone } = await branchOf(caller);
   const time = (at?: number | null) => (at ? clockTimeAt(at, timezone) : null);
 
-  // A date at a time, each cut down to its figures, keeps a large branch's month small in memory.
+  const { from, to } = monthRange(month);
+  const stored = collection('dailyStats')
+    .where('branchId', '==', branchId)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .select(
+      'studentId',
+      'studentName',
+      'date',
+      'attendance',
+      'corrected',
+      'sessions',
+      'doubts',
+      'frame.closesAt',
+    );
+
+  // Streamed, and each cut down to its figures, so that a large branch's month stays small in memory.
   const days = [];
-  for (const date of datesIn(monthRange(month))) {
-    for (const day of await list(
-      collection('dailyStats')
-        .where('branchId', '==', branchId)
-        .where('date', '==', date),
-    )) {
-      days.push({
-        ...pick(day, [
-          'studentId',
-          'studentName',
-          'date',
-          'attendance',
-          'corrected',
-        ]),
-        ...totalsUpTo(day, now),
-        noExit: lacksExit(day, now),
-        arrived: time(day.sessions[0]?.inAt),
-        left: time(day.sessions.at(-1)?.outAt),
-      });
-    }
+  for await (const snapshot of stored.stream() as AsyncIterable<unknown> as AsyncIterable<QueryDocumentSnapshot>) {
+    const day = fromStored<DailyStat>(snapshot.id, snapshot.data());
+    days.push({
+      ...pick(day, [
+        'studentId',
+        'studentName',
+        'date',
+        'attendance',
+        'corrected',
+      ]),
+      ...totalsUpTo(day, now),
+      noExit: lacksExit(day, now),
+      arrived: time(day.sessions[0]?.inAt),
+      left: time(day.sessions.at(-1)?.outAt),
+    });
   }
 
   const byStudent = groupBy(days, ({ studentId }) => studentId);
