@@ -82,5 +82,11 @@
         </activity>
 
         <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
+
+        <!-- Unused, and it claims the authority through which the photo picker reaches the camera. -->
+        <provider
+            android:name="com.ReactNativeBlobUtil.Utils.FileProvider"
+            android:authorities="${applicationId}.provider"
+            tools:node="remove" />
     </application>
 </manifest>
