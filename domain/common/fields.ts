@@ -78,7 +78,7 @@ export const email = z
   .refine(matching(z.regexes.email), problem('email'));
 
 /** As typed. The server turns it into E.164, and refuses what is no number. */
-export const phone = z
+const phone = z
   .string()
   .trim()
   .refine(matching(/^\+?[\d\s().-]{7,24}$/), problem('phone'));

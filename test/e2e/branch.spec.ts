@@ -1,8 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { originOf } from '../../dev/addresses';
 import { addMonths, monthOf } from '../../domain/common/calendar';
 import { unique } from '../support/branch';
 import { postEvents } from '../support/client';
+import { runBranchCreate } from '../support/operator';
 import { rosterOf, sheetsIn, xlsxOf } from '../support/spreadsheets';
 import { noonZone } from '../support/times';
 import { expect, test } from './fixtures';
@@ -17,28 +17,8 @@ test('opening day: from branch:create, through 120 imported students and a termi
   phone,
   request,
 }) => {
-  const timezone = noonZone();
-  const flags = [
-    '--name',
-    'Lakeside',
-    '--timezone',
-    timezone,
-    '--open',
-    '08:00',
-    '--late-after',
-    '09:00',
-    '--manager',
-    'Eunji Han',
-  ];
   const manager = await phone();
-  await manager.redeem(
-    execFileSync('npm', ['run', 'branch:create', '--', ...flags], {
-      encoding: 'utf8',
-    })
-      .trim()
-      .split('\n')
-      .at(-1),
-  );
+  await manager.redeem(runBranchCreate(noonZone()).code);
 
   const mailbox = unique();
   await manager.press('Import a roster');

@@ -3,12 +3,12 @@ import {
   createUserWithEmailAndPassword,
   signInWithCustomToken,
 } from 'firebase/auth';
-import { spawnSync } from 'node:child_process';
 import { SECOND } from '../../domain/common/calendar';
 import { operatorResetCode } from '../../functions/src/auth/reset';
 import { openBranch, PASSWORD, storedWhere, unique } from '../support/branch';
 import { closeClients, connectClient, postEvents } from '../support/client';
 import { verdictOf, withSharedDatabase } from '../support/database';
+import { runBranchCreate } from '../support/operator';
 import { noonZone } from '../support/times';
 
 withSharedDatabase();
@@ -73,29 +73,8 @@ describe('terminalEvents', () => {
 });
 
 describe('branch:create', () => {
-  const run = timezone =>
-    spawnSync(
-      'npm',
-      [
-        'run',
-        'branch:create',
-        '--',
-        '--name',
-        'Lakeside',
-        '--timezone',
-        timezone,
-        '--open',
-        '08:00',
-        '--late-after',
-        '09:00',
-        '--manager',
-        'Eunji Han',
-      ],
-      { encoding: 'utf8', env: process.env },
-    );
-
   test('ends with a code that makes a manager', async () => {
-    const code = run('Asia/Seoul').stdout.trim().split('\n').at(-1);
+    const { code } = runBranchCreate('Asia/Seoul');
     const client = await connectClient();
     const { token } = await client.call('redeemInvitation', {
       code,
@@ -113,7 +92,7 @@ describe('branch:create', () => {
   });
 
   test('names a bad flag', () => {
-    expect(run('Mars/Olympus')).toMatchObject({
+    expect(runBranchCreate('Mars/Olympus')).toMatchObject({
       status: 1,
       stderr: expect.stringContaining('--timezone: Invalid'),
     });

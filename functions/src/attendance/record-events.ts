@@ -24,6 +24,7 @@ import {
   type Transaction,
 } from '../common/store';
 import { dayDocs, openDayBook, type StudentDay } from './day-book';
+import { likelyDay, noteHolder } from './likely-days';
 
 /** Few enough that a batch does not hold the whole branch's locks at once. */
 const BADGES_A_TRANSACTION = 100;
@@ -44,12 +45,9 @@ interface Traced {
 const eventId = (branchId: string, { badge, direction, at }: DoorEvent) =>
   idFrom(branchId, badge, direction, at);
 
-/** The day that each badge last touched. It only says what to fetch early, and decides nothing. */
-const lastDays = new Map<string, StudentDay>();
-
 /** The documents that an event will probably need. */
 export function likelyDocs(branchId: string, event: DoorEvent) {
-  const day = lastDays.get(`${branchId} ${event.badge}`);
+  const day = likelyDay(branchId, event);
   return [
     badgeDoc(branchId, event.badge),
     doc('terminalEvents', eventId(branchId, event)),
@@ -140,8 +138,8 @@ export async function recordEvents(
     const day = studentId
       ? { studentId, date: branchDateAt(branch, at) }
       : null;
-    if (day) {
-      lastDays.set(`${branch.id} ${badge}`, day);
+    if (studentId) {
+      noteHolder(branch, badge, studentId);
     }
     return {
       id: eventId(branch.id, upload),

@@ -87,7 +87,8 @@ export const answerTerminal: Endpoint = async ({ headers, body }, { now }) => {
     };
   };
 
-  // Most requests hold one tap. Its key is checked in its own transaction, for one read and one commit.
+  // Most requests hold one tap. Its key is checked in its own transaction: one commit,
+  // and one round of reads once this instance has seen the badge.
   const taken = await (events.length === 1 ? transact(take) : take());
   if (!taken) {
     return UNAUTHORIZED;

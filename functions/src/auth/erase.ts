@@ -1,5 +1,5 @@
 import type { ChoreOf } from '../../../domain/common/chore';
-import { recountRoomsOf } from '../chat/follow-chat';
+import { recountRoomsOf } from '../chat/recount';
 import type { Context } from '../common/context';
 import { collection, deleteAll, doc, read } from '../common/store';
 import { cancelRequestsOf } from '../mentoring/lapses';

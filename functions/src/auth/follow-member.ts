@@ -1,4 +1,4 @@
-import { recountRoomsOf } from '../chat/follow-chat';
+import { recountRoomsOf } from '../chat/recount';
 import { doc, read } from '../common/store';
 import type { Trigger } from '../common/trigger';
 import { setClaims } from './accounts';

@@ -1,12 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import {
-  parentLinkId,
-  type Invitation,
-  type User,
-} from '../../../domain/auth/model';
+import { type Invitation, type User } from '../../../domain/auth/model';
 import { MINUTE } from '../../../domain/common/calendar';
 import { Refusal, refuseUnless } from '../../../domain/common/refusal';
-import { childrenOf, withChildren } from '../branch/family';
+import { linkChild } from '../branch/family';
 import type { Handler } from '../common/context';
 import {
   doc,
@@ -15,7 +11,6 @@ import {
   readAll,
   readExisting,
   transact,
-  type Transaction,
 } from '../common/store';
 import {
   createAuthAccount,
@@ -39,31 +34,6 @@ function usable(invitation: Invitation | undefined, now: number) {
   refuseUnless(!invitation.usedBy && !claimed, 'codeUsed', CODE);
   refuseUnless(now < invitation.expiresAt, 'codeExpired', CODE);
   return invitation;
-}
-
-/** Links the parent to the invitation's child, and gives the parent as they now are. */
-async function linkChild(
-  tx: Transaction,
-  parent: User,
-  invitation: Invitation,
-  now: number,
-): Promise<User> {
-  const [child, others] = await Promise.all([
-    readExisting(doc('students', invitation.studentId!), tx),
-    childrenOf(parent, tx),
-  ]);
-  const { id: studentId, branchId } = child;
-  const id = parentLinkId(parent.id, studentId);
-  tx.set(doc('parentLinks', id), {
-    id,
-    parentId: parent.id,
-    parentName: parent.name,
-    studentId,
-    branchId,
-    invitedByName: invitation.issuedByName,
-    createdAt: now,
-  });
-  return withChildren(parent, [...others, child]);
 }
 
 const claim = (code: string, login: string, now: number) =>

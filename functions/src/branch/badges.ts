@@ -20,6 +20,8 @@ export const readBadge = async (
 ) =>
   (await read(badgeDoc(branchId, badge), tx)) ?? unusedBadge(branchId, badge);
 
+export const isHeld = ({ holders }: Badge) => holders.at(-1)?.endsAt === null;
+
 /** The wanted badge, or with none a six-digit one that nobody has ever held. */
 export async function chooseBadge(
   tx: Transaction,
@@ -43,12 +45,11 @@ export function giveBadge(
   studentId: string,
   since: number,
 ) {
-  const previous = badge.holders.at(-1);
-  refuseUnless(previous?.endsAt !== null, 'badgeTaken', {
+  refuseUnless(!isHeld(badge), 'badgeTaken', {
     field: 'badge',
     badge: badge.badge,
   });
-  const startsAt = Math.max(since, previous?.endsAt ?? since);
+  const startsAt = Math.max(since, badge.holders.at(-1)?.endsAt ?? since);
   tx.set(doc('badges', badge.id), {
     ...badge,
     holders: [...badge.holders, { studentId, startsAt, endsAt: null }],

@@ -1,4 +1,5 @@
 import { compact, difference, partition, uniq } from 'es-toolkit';
+import type { Invitation } from '../../../domain/auth/model';
 import { parentLinkId, type User } from '../../../domain/auth/model';
 import type { Student } from '../../../domain/branch/model';
 import { refuseUnless } from '../../../domain/common/refusal';
@@ -102,4 +103,29 @@ export async function unlink(
   }
   tx.set(doc('users', parentId), withChildren(parent, kept));
   return kept;
+}
+
+/** Links the parent to the invitation's child, and gives the parent as they now are. */
+export async function linkChild(
+  tx: Transaction,
+  parent: User,
+  invitation: Invitation,
+  now: number,
+): Promise<User> {
+  const [child, others] = await Promise.all([
+    readExisting(doc('students', invitation.studentId!), tx),
+    childrenOf(parent, tx),
+  ]);
+  const { id: studentId, branchId } = child;
+  const id = parentLinkId(parent.id, studentId);
+  tx.set(doc('parentLinks', id), {
+    id,
+    parentId: parent.id,
+    parentName: parent.name,
+    studentId,
+    branchId,
+    invitedByName: invitation.issuedByName,
+    createdAt: now,
+  });
+  return withChildren(parent, [...others, child]);
 }

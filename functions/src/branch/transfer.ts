@@ -4,7 +4,7 @@ import { refuseUnless } from '../../../domain/common/refusal';
 import { transactWithChores } from '../chores';
 import type { Handler } from '../common/context';
 import { collection, doc, list, patch } from '../common/store';
-import { chooseBadge, giveBadge, readBadge, takeBadge } from './badges';
+import { chooseBadge, giveBadge, isHeld, readBadge, takeBadge } from './badges';
 import { branchOf, studentOf } from './lookups';
 
 export const listBranches: Handler<'listBranches'> = async (_, { caller }) =>
@@ -30,10 +30,7 @@ export const transferStudent: Handler<'transferStudent'> = (
       readBadge(tx, caller.branchId, student.badge),
       readBadge(tx, branchId, student.badge),
     ]);
-    const badge =
-      same.holders.at(-1)?.endsAt === null
-        ? await chooseBadge(tx, branchId, null)
-        : same;
+    const badge = isHeld(same) ? await chooseBadge(tx, branchId, null) : same;
     const on = addDays(
       [from, to].map(branch => branchDateAt(branch, now)).sort()[1]!,
       1,
@@ -44,13 +41,12 @@ export const transferStudent: Handler<'transferStudent'> = (
     patch(tx, doc('students', studentId), {
       transfer: { branchId, branchName: to.name, on, badge: badge.badge },
     });
-    const release = {
+    afterwards({
       kind: 'releaseStudent',
       studentId,
       branchId: from.id,
       mealsFrom: on,
       sessionsFromAt: leavesAt,
-    } as const;
-    afterwards(release);
+    });
     afterwards({ kind: 'moveStudent', studentId }, leavesAt);
   });

@@ -1,43 +1,30 @@
-import { compact } from 'es-toolkit';
+import { compact, without } from 'es-toolkit';
+import type { Message } from '../../../domain/chat/model';
 import { isPhoto } from '../../../domain/media/attachments';
-import { branchOf } from '../branch/lookups';
-import { collection, doc, list, read } from '../common/store';
+import type { Providers } from '../common/context';
+import { doc, read } from '../common/store';
 import type { Trigger } from '../common/trigger';
 import { notify } from '../push/notify';
 import { recountRoom } from './recount';
 
-export const followMessage: Trigger<'messages'> = async (
-  { before, after: message },
-  { providers },
-) => {
-  // A room's summary quotes its last message, and must not outlive it.
-  if (
-    before &&
-    !message &&
-    (await read(doc('chatRooms', before.roomId)))?.lastMessageAt ===
-      before.sentAt
-  ) {
-    await recountRoom(before.roomId);
-  }
-  const counted = !before && message && (await recountRoom(message.roomId));
+async function announce(
+  { id, roomId, sideId, senderName, text, attachment }: Message,
+  providers: Providers,
+) {
+  const counted = await recountRoom(roomId);
   if (!counted) {
     return;
   }
-  const { room, readersOf } = counted;
-  const readers = room.memberIds
-    .filter(id => id !== message.sideId)
-    .flatMap(readersOf);
-  const teacher = room.memberIds
-    .flatMap(readersOf)
-    .find(({ role }) => role === 'teacher');
-  const branch = teacher && (await branchOf(teacher));
-  const { senderName, text, attachment } = message;
+  const { room, readersOf, staffBranch } = counted;
+  const branch = await staffBranch();
   await notify(
-    readers.map(({ id }) => id),
+    without(room.memberIds, sideId)
+      .flatMap(readersOf)
+      .map(reader => reader.id),
     {
-      cause: [message.id],
+      cause: [id],
       category: 'chat',
-      target: { screen: 'ChatRoom', id: room.id },
+      target: { screen: 'ChatRoom', id: roomId },
       text: ({ t }) => ({
         title: compact([senderName, branch?.name]).join(' · '),
         body: text ?? (isPhoto(attachment!) ? t('photo') : attachment!.name),
@@ -45,15 +32,25 @@ export const followMessage: Trigger<'messages'> = async (
     },
     providers,
   );
+}
+
+/** A room's summary quotes its last message, and must not outlive it. */
+async function forget({ roomId, sentAt }: Message) {
+  if ((await read(doc('chatRooms', roomId)))?.lastMessageAt === sentAt) {
+    await recountRoom(roomId);
+  }
+}
+
+export const followMessage: Trigger<'messages'> = async (
+  { before, after },
+  { providers },
+) => {
+  if (!before) {
+    await announce(after!, providers);
+  } else if (!after) {
+    await forget(before);
+  }
 };
 
 export const followReadMark: Trigger<'readMarks'> = async ({ after }) =>
   after && recountRoom(after.roomId);
-
-export async function recountRoomsOf(sideId: string) {
-  for (const { id } of await list(
-    collection('chatRooms').where('memberIds', 'array-contains', sideId),
-  )) {
-    await recountRoom(id);
-  }
-}

@@ -87,7 +87,9 @@ export const recountRoom = (roomId: string) =>
         return undefined;
       }
       const [one, other] = room.memberIds as [string, string];
-      const { open, sides, readersOf } = await readSides(room.memberIds);
+      const { open, sides, readersOf, staffBranch } = await readSides(
+        room.memberIds,
+      );
       const [[last], ...counts] = await Promise.all([
         list(messagesIn(roomId).orderBy('sentAt', 'desc').limit(1)),
         countUnread(roomId, one, readersOf(other)),
@@ -109,7 +111,7 @@ export const recountRoom = (roomId: string) =>
       await snapshot.ref.update(toStored(current), {
         lastUpdateTime: snapshot.updateTime,
       });
-      return { room: current, readersOf };
+      return { room: current, readersOf, staffBranch };
     },
     {
       retries: 30,
@@ -117,3 +119,11 @@ export const recountRoom = (roomId: string) =>
       shouldRetry: error => codeOf(error) === GrpcStatus.FAILED_PRECONDITION,
     },
   );
+
+export async function recountRoomsOf(sideId: string) {
+  for (const { id } of await list(
+    collection('chatRooms').where('memberIds', 'array-contains', sideId),
+  )) {
+    await recountRoom(id);
+  }
+}

@@ -44,5 +44,9 @@ export async function readSides(sideIds: string[]) {
       compact(
         (deskBranch(sideId) ? teacherIds : [sideId]).map(id => users.get(id)),
       ).filter(isJoined),
+    /** None between a parent and a child. */
+    staffBranch: async () =>
+      branch ??
+      (staffBranchId ? read(doc('branches', staffBranchId)) : undefined),
   };
 }

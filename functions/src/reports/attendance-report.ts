@@ -1,4 +1,4 @@
-import { groupBy, memoize, pick, sortBy } from 'es-toolkit';
+import { groupBy, pick, sortBy } from 'es-toolkit';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { ATTENDANCES, type DailyStat } from '../../../domain/attendance/model';
 import { lacksExit } from '../../../domain/attendance/presence';
@@ -9,14 +9,13 @@ import { fromStored } from '../../../domain/common/instants';
 import { branchOf } from '../branch/lookups';
 import type { Handler } from '../common/context';
 import { collection, readById } from '../common/store';
-import { serverWords } from '../i18n/words';
-import { workbook } from './workbook';
+import { reportWords, workbook } from './workbook';
 
 export const attendanceReport: Handler<'attendanceReport'> = async (
   { month, language },
   { caller, now },
 ) => {
-  const word = (key: string) => serverWords(language).t(`report.${key}`);
+  const word = reportWords(language);
   const { id: branchId, timezone } = await branchOf(caller);
   const time = (at?: number | null) => (at ? clockTimeAt(at, timezone) : null);
 
@@ -67,7 +66,6 @@ export const attendanceReport: Handler<'attendanceReport'> = async (
     ['name', 'badge'],
   );
 
-  const said = memoize(word);
   return workbook(`seatglow-attendance-${month}`, [
     {
       name: word('students'),
@@ -114,7 +112,7 @@ export const attendanceReport: Handler<'attendanceReport'> = async (
           name,
           badge,
           day.date,
-          day.attendance && said(day.attendance),
+          day.attendance && word(day.attendance),
           day.arrived,
           day.left,
           day.studyMinutes,
@@ -122,7 +120,7 @@ export const attendanceReport: Handler<'attendanceReport'> = async (
           day.engagement,
           (['noExit', 'corrected'] as const)
             .filter(flag => day[flag])
-            .map(said)
+            .map(word)
             .join(', ') || null,
         ]),
       ),

@@ -1,20 +1,17 @@
-import { compact, memoize, sortBy, sumBy } from 'es-toolkit';
+import { compact, sortBy, sumBy } from 'es-toolkit';
 import { calendarDateAt } from '../../../domain/common/calendar';
 import type { MealOrder } from '../../../domain/meals/model';
 import { inMajorUnits } from '../../../domain/meals/money';
 import { branchOf } from '../branch/lookups';
 import type { Handler } from '../common/context';
 import { collection, list, readById } from '../common/store';
-import { serverWords } from '../i18n/words';
-import { workbook } from './workbook';
+import { reportWords, workbook } from './workbook';
 
 export const mealsReport: Handler<'mealsReport'> = async (
   { month, language },
   { caller },
 ) => {
-  const word = memoize((key: string) =>
-    serverWords(language).t(`report.${key}`),
-  );
+  const word = reportWords(language);
   const { id: branchId, currency, timezone } = await branchOf(caller);
   const all = await list(
     collection('mealOrders')

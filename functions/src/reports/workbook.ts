@@ -1,4 +1,12 @@
-export interface Table {
+import { memoize } from 'es-toolkit';
+import type { Language } from '../../../domain/common/fields';
+import { serverWords } from '../i18n/words';
+
+/** A report's words in a language. Each is looked up once, since a sheet has thousands of cells. */
+export const reportWords = (language: Language) =>
+  memoize((key: string) => serverWords(language).t(`report.${key}`));
+
+interface Table {
   name: string;
   headings: string[];
   rows: (string | number | null)[][];
@@ -11,9 +19,7 @@ export async function workbook(name: string, tables: Table[]) {
     tables.map(({ name: sheet, headings, rows }) => ({
       sheet,
       stickyRowsCount: 1,
-      columns: headings.map(heading => ({
-        width: /^\d+$/.test(heading) ? 6 : 18,
-      })),
+      columns: headings.map(() => ({ width: 18 })),
       data: [
         headings.map(value => ({ value, fontWeight: 'bold' as const })),
         ...rows,

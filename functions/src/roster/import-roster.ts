@@ -120,6 +120,7 @@ export const importRoster: Handler<'importRoster'> = async (input, context) => {
     ),
     eachDespiteFailures(
       'Sending a code',
+      // A failure is logged with its item's id, and an invitation's id is its code.
       toSend.map(invitation => ({ invitation })),
       async ({ invitation }) => {
         const { delivery } = await sendInvitation(
