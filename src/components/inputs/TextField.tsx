@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { useWords } from '../../i18n';
 import { space } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
+import type { IconName } from '../icons/glyphs';
 import { BareInput } from './BareInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -23,8 +24,18 @@ const KINDS = {
   newPassword: { ...VERBATIM, autoComplete: 'new-password' },
 } satisfies Record<string, TextInputProps>;
 
+const ICONS: Partial<Record<keyof typeof KINDS, IconName>> = {
+  name: 'user',
+  search: 'search',
+  email: 'mail',
+  phone: 'phone',
+  login: 'user',
+  password: 'lock',
+  newPassword: 'lock',
+};
+
 interface TextFieldProps extends FieldProps<string> {
-  /** Chooses the keypad and what the phone may fill in. */
+  /** Chooses the keypad, the icon and what the phone may fill in. */
   kind?: keyof typeof KINDS;
   /** Shows the label inside the empty box, not above it. */
   inlineLabel?: boolean;
@@ -48,6 +59,7 @@ export function TextField({
   const secret = kind === 'password' || kind === 'newPassword';
   return (
     <FieldFrame
+      icon={ICONS[kind]}
       {...frame}
       label={inlineLabel ? undefined : label}
       focused={focused}
@@ -85,7 +97,7 @@ export function TextField({
 }
 
 export function SearchField(props: FieldProps<string>) {
-  return <TextField {...props} kind="search" icon="search" inlineLabel />;
+  return <TextField {...props} kind="search" inlineLabel />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { PillButton } from '../buttons/PillButton';
 import { Text } from '../texts/Text';
 import { Sheet } from './Sheet';
 
-interface Question {
+export interface Question {
   title: string;
   body: string;
   /** The words on the button that goes ahead. */

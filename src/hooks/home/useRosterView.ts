@@ -1,30 +1,10 @@
 import { countBy } from 'es-toolkit';
 import { useState } from 'react';
-import {
-  whereaboutsOf,
-  type Whereabouts,
-} from '../../../domain/attendance/presence';
-import { frameOf } from '../../../domain/branch/hours';
+import { type Whereabouts } from '../../../domain/attendance/presence';
 import { isEnrolledOn, type Student } from '../../../domain/branch/model';
 import { matchesSearch } from '../../utils';
 import { useRoster } from '../branch/useRoster';
-import { useBranch, useToday } from '../branch/useScope';
-import { useNow } from '../common/useClock';
-
-/** Today at the branch, and where a student is, going by data that was last true at `staleSince`. */
-export function useWhereabouts(staleSince: number | null) {
-  const today = useToday();
-  const frame = frameOf(useBranch(), today);
-  const now = useNow(at => [at >= frame.opensAt, at >= frame.closesAt]);
-  return {
-    today,
-    frame,
-    /** Nobody is absent on a closed day, or before opening. */
-    expected: !frame.closed && now >= frame.opensAt,
-    whereIs: ({ live }: Student) =>
-      whereaboutsOf(live, today, staleSince ?? now),
-  };
-}
+import { useWhereabouts } from './useWhereabouts';
 
 /** The roster as a teacher narrows it: by where students are, and by name or seat. */
 export function useRosterView() {
@@ -50,6 +30,6 @@ export function useRosterView() {
         (student !== undefined &&
           due(student) &&
           whereIs(student) === filter)) &&
-      matchesSearch(search, student?.name ?? null, seat),
+      matchesSearch(search, student?.name, seat),
   };
 }

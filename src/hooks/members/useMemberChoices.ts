@@ -1,6 +1,7 @@
 import { compact, sortBy } from 'es-toolkit';
 import type { User } from '../../../domain/auth/model';
 import { startOf } from '../../../domain/mentoring/model';
+import type { Question } from '../../components';
 import {
   showToast,
   useConfirm,
@@ -18,15 +19,25 @@ import { useLive } from '../data/useLive';
 export function useMemberChoices() {
   const { t, dateAndTime } = useWords();
   const confirm = useConfirm();
-  const { timezone } = useBranch();
+  const { id: branchId, timezone } = useBranch();
   const requests =
-    useLive(ongoingRequestsFeed(['branchId', '==', useBranch().id])).data ?? [];
+    useLive(ongoingRequestsFeed(['branchId', '==', branchId])).data ?? [];
   const done = () => showToast(t('common.saved'));
-  const [remove, erase, promote] = [
-    useCall('removeMember', done),
-    useCall('eraseMember', done),
-    useCall('setManager', done),
-  ];
+  const remove = useCall('removeMember', done);
+  const erase = useCall('eraseMember', done);
+  const promote = useCall('setManager', done);
+
+  const sessionsOf = (memberId: string) =>
+    sortBy(
+      requests.filter(({ teacherId }) => teacherId === memberId),
+      [startOf],
+    ).map(request =>
+      dotted(
+        dateAndTime(startOf(request), timezone),
+        request.studentName,
+        request.subject,
+      ),
+    );
 
   return ({
     id: memberId,
@@ -38,56 +49,36 @@ export function useMemberChoices() {
     User,
     'id' | 'name' | 'role' | 'active' | 'manager'
   >): MenuRowProps[] => {
-    const asking = (
-      icon: IconName,
-      label: string,
-      body: string,
-      onConfirm: () => void,
-    ) => ({
+    const asking = (icon: IconName, question: Omit<Question, 'title'>) => ({
       icon,
-      label,
-      danger: icon !== 'shield',
-      onPress: () =>
-        confirm({
-          title: name,
-          body,
-          action: label,
-          safe: icon === 'shield',
-          onConfirm,
-        }),
+      label: question.action,
+      danger: !question.safe,
+      onPress: () => confirm({ ...question, title: name }),
     });
     if (!active) {
       return [
-        asking(
-          'trash',
-          t('members.erase'),
-          t(`members.eraseBody.${role === 'student' ? role : 'teacher'}`),
-          () => erase.run({ memberId }),
-        ),
+        asking('trash', {
+          action: t('members.erase'),
+          body: t(`members.eraseBody.${role === 'student' ? role : 'teacher'}`),
+          onConfirm: () => erase.run({ memberId }),
+        }),
       ];
     }
-    const sessions = sortBy(
-      requests.filter(({ teacherId }) => teacherId === memberId),
-      [startOf],
-    ).map(request =>
-      dotted(
-        dateAndTime(startOf(request), timezone),
-        request.studentName,
-        request.subject,
-      ),
-    );
-    const rank = manager ? 'demote' : 'promote';
     return compact([
       role === 'teacher' &&
-        asking('shield', t(`members.${rank}`), t('members.managerBody'), () =>
-          promote.run({ memberId, manager: !manager }),
+        asking('shield', {
+          action: t(manager ? 'members.demote' : 'members.promote'),
+          body: t('members.managerBody'),
+          safe: true,
+          onConfirm: () => promote.run({ memberId, manager: !manager }),
+        }),
+      asking('user-minus', {
+        action: t('members.remove'),
+        body: [t(`members.removeBody.${role}`), ...sessionsOf(memberId)].join(
+          '\n',
         ),
-      asking(
-        'user-minus',
-        t('members.remove'),
-        [t(`members.removeBody.${role}`), ...sessions].join('\n'),
-        () => remove.run({ memberId }),
-      ),
+        onConfirm: () => remove.run({ memberId }),
+      }),
     ]);
   };
 }

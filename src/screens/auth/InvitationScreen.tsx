@@ -30,14 +30,12 @@ export function InvitationScreen() {
       <TextField
         {...form.field('login')}
         kind="login"
-        icon="user"
         label={t('auth.login')}
         hint={t('auth.loginHint')}
       />
       <TextField
         {...form.field('password')}
         kind="newPassword"
-        icon="lock"
         label={t('auth.password')}
         hint={t('auth.passwordHint')}
         onSubmit={form.submit}

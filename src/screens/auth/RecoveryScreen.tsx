@@ -40,7 +40,6 @@ function NewPasswordStep({
       <TextField
         {...form.field('login')}
         kind="login"
-        icon="user"
         label={t('auth.login')}
       />
       <CodeField {...form.field('code')} label={t('members.codeTitle')} />
@@ -48,7 +47,6 @@ function NewPasswordStep({
       <TextField
         {...form.field('newPassword')}
         kind="newPassword"
-        icon="lock"
         label={t('account.newPassword')}
         hint={t('account.newPasswordHint')}
         onSubmit={form.submit}
@@ -72,7 +70,6 @@ export function RecoveryScreen({ route: { params } }: ScreenProps<'Recovery'>) {
       <TextField
         {...form.field('login')}
         kind="login"
-        icon="user"
         hint={t('recovery.loginHint')}
         label={t('auth.login')}
         onSubmit={form.submit}

@@ -45,14 +45,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <TextField
         {...form.field('login')}
         kind="login"
-        icon="user"
         label={t('auth.login')}
         inlineLabel
       />
       <TextField
         {...form.field('password')}
         kind="password"
-        icon="lock"
         label={t('auth.password')}
         inlineLabel
         onSubmit={form.submit}

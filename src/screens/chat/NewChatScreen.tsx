@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  EmptyState,
   ListPage,
   NoMatch,
   PersonRow,
@@ -42,10 +43,20 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
         open.busy
           ? []
           : contacts.data?.filter(contact =>
-              matchesSearch(search, contact.name, contact.about ?? null),
+              matchesSearch(search, contact.name, contact.about),
             )
       }
-      empty={<NoMatch />}
+      empty={
+        search ? (
+          <NoMatch />
+        ) : (
+          <EmptyState
+            icon="users"
+            title={t('chat.noContacts')}
+            hint={t('chat.noContactsHint')}
+          />
+        )
+      }
       renderItem={({ item }) => (
         <PersonRow
           {...identityOf(item)}

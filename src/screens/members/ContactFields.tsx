@@ -13,13 +13,11 @@ export function ContactFields({ field, hint }: ContactFieldsProps) {
       <TextField
         {...field('email')}
         kind="email"
-        icon="mail"
         label={t('members.emailOptional')}
       />
       <TextField
         {...field('phone')}
         kind="phone"
-        icon="phone"
         label={t('members.phoneOptional')}
         hint={hint}
       />

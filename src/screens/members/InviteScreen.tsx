@@ -36,7 +36,6 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
       <TextField
         {...form.field('name')}
         kind="name"
-        icon="user"
         label={t('members.name')}
       />
       <ContactFields field={form.field} hint={t('members.contactHint')} />

@@ -1,13 +1,9 @@
-import { keyBy } from 'es-toolkit';
 import { useState } from 'react';
-import {
-  newcomersAmong,
-  type Newcomer,
-  type User,
-} from '../../../domain/auth/model';
+import { type User } from '../../../domain/auth/model';
 import {
   Chips,
   ChoiceSheet,
+  EmptyState,
   ListPage,
   NoMatch,
   PersonRow,
@@ -15,70 +11,29 @@ import {
   SearchField,
   TitleBar,
 } from '../../components';
+import type { MemberGroup } from '../../hooks';
 import {
-  together,
-  useAsked,
-  useDirectory,
+  MEMBER_GROUPS,
   useMember,
   useMemberChoices,
+  useMemberGroup,
   useOfflineBanner,
-  useRemovedMembers,
-  type Live,
 } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
-import { dotted, matchesSearch, sortedBy } from '../../utils';
+import { dotted } from '../../utils';
 import { InvitationRow } from './InvitationRow';
-
-const GROUPS = [
-  'student',
-  'parent',
-  'teacher',
-  'newcomers',
-  'removed',
-] as const;
-
-type Entry = { id: string; name: string; about?: string } & (
-  { newcomer: Newcomer } | User
-);
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   const { t } = useWords();
   const { manager } = useMember();
   const choicesFor = useMemberChoices();
-  const [group, setGroup] = useState<(typeof GROUPS)[number]>('student');
+  const [group, setGroup] = useState<MemberGroup>('student');
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<User>();
   const [choosing, setChoosing] = useState(false);
 
-  const directory = useDirectory();
-  const invitations = useAsked('listInvitations', {});
-  const removed = useRemovedMembers();
-  const names = keyBy(directory.data ?? [], ({ id }) => id);
-  const source: Live<Entry[]> =
-    group === 'removed'
-      ? removed
-      : group === 'newcomers'
-        ? together([directory, invitations], () =>
-            sortedBy(
-              newcomersAmong(directory.data!, invitations.data!),
-              ({ name }) => name,
-            ).map(newcomer => ({
-              id: newcomer.memberId,
-              name: newcomer.name,
-              about:
-                names[newcomer.studentId ?? '']?.[
-                  newcomer.role === 'parent' ? 'name' : 'about'
-                ],
-              newcomer,
-            })),
-          )
-        : {
-            ...directory,
-            data: directory.data?.filter(
-              ({ role }) => search || role === group,
-            ),
-          };
+  const people = useMemberGroup(group, search);
 
   function open(member: User) {
     if (member.role === 'student' && member.active) {
@@ -92,7 +47,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
     <>
       <ListPage
         header={<TitleBar title={t('members.title')} />}
-        banner={useOfflineBanner(source)}
+        banner={useOfflineBanner(people)}
         top={
           <>
             <SearchField
@@ -102,7 +57,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
             />
             <Chips
               label={t('members.title')}
-              options={GROUPS.map(value => ({
+              options={MEMBER_GROUPS.map(value => ({
                 value,
                 label: t(`members.groups.${value}`),
               }))}
@@ -121,12 +76,16 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
             />
           )
         }
-        source={source}
-        items={source.data?.filter(({ name, about }) =>
-          matchesSearch(search, name, about ?? null),
-        )}
-        onEndReached={group === 'removed' ? removed.loadMore : undefined}
-        empty={<NoMatch />}
+        source={people}
+        items={people.data}
+        onEndReached={people.loadMore}
+        empty={
+          search ? (
+            <NoMatch />
+          ) : (
+            <EmptyState icon="users" title={t(`members.nobody.${group}`)} />
+          )
+        }
         renderItem={({ item }) =>
           'newcomer' in item ? (
             <InvitationRow newcomer={item.newcomer} about={item.about} />

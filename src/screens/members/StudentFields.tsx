@@ -17,12 +17,7 @@ export function StudentFields({ field, badgeHint }: StudentFieldsProps) {
   }));
   return (
     <>
-      <TextField
-        {...field('name')}
-        kind="name"
-        icon="user"
-        label={t('members.name')}
-      />
+      <TextField {...field('name')} kind="name" label={t('members.name')} />
       <TextField
         {...field('badge')}
         kind="verbatim"

@@ -10,11 +10,9 @@ import {
   Page,
   Stack,
   TitleBar,
-  useConfirm,
 } from '../../components';
 import {
   useBranch,
-  useCall,
   useMember,
   useMemberChoices,
   useOfflineBanner,
@@ -25,6 +23,7 @@ import type { ScreenProps } from '../../types';
 import { AboutStudent } from '../home/AboutStudent';
 import { EnrollmentNotice } from '../home/EnrollmentNotice';
 import { ResetRecord } from '../settings/ResetRecord';
+import { ResetCodeRow } from './ResetCodeRow';
 import { StudentFamily } from './StudentFamily';
 import { EditStudentSheet, TransferSheet } from './StudentSheets';
 
@@ -114,31 +113,6 @@ function StudentRecord({ student }: { student: Student }) {
       <ResetRecord student={student} />
       {sheet && <Open student={student} onClose={() => setSheet(null)} />}
     </Page>
-  );
-}
-
-function ResetCodeRow({ student: { id, name } }: { student: Student }) {
-  const { t } = useWords();
-  const { navigate } = useNavigation();
-  const confirm = useConfirm();
-  const issue = useCall('issueResetCode', ({ login, ...issued }) =>
-    navigate('IssuedCode', { name: `${name} (${login})`, issued }),
-  );
-  const label = t('members.issueReset');
-  return (
-    <MenuRow
-      icon="lock"
-      label={label}
-      onPress={() =>
-        confirm({
-          title: name,
-          body: t('members.issueResetBody'),
-          action: label,
-          safe: true,
-          onConfirm: () => issue.run({ studentId: id }),
-        })
-      }
-    />
   );
 }
 

@@ -36,7 +36,6 @@ export function DeleteAccountScreen() {
       <TextField
         {...form.field('password')}
         kind="password"
-        icon="lock"
         label={t('account.currentPassword')}
         hint={t('common.noUndo')}
       />

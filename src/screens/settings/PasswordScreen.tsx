@@ -23,13 +23,11 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
       <TextField
         {...form.field('password')}
         kind="password"
-        icon="lock"
         label={t('account.currentPassword')}
       />
       <TextField
         {...form.field('newPassword')}
         kind="newPassword"
-        icon="lock"
         label={t('account.newPassword')}
         hint={t('account.newPasswordHint')}
         onSubmit={form.submit}

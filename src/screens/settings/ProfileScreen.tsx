@@ -30,7 +30,6 @@ function ContactSheet({ onClose }: { onClose(): void }) {
       <TextField
         {...form.field('password')}
         kind="password"
-        icon="lock"
         label={t('account.currentPassword')}
         onSubmit={form.submit}
       />
