@@ -19,6 +19,7 @@ import {
 import { DeviceContext, type Device } from './src/device';
 import {
   MemberCache,
+  PrivacyPolicyContext,
   useAppliedPreferences,
   VendorsContext,
   type Vendors,
@@ -30,6 +31,7 @@ import { createStore } from './src/redux';
 interface AppProps {
   device: Device;
   vendors: Vendors;
+  privacyPolicyUrl?: string;
 }
 
 function Themed({ device, children }: { device: Device; children: ReactNode }) {
@@ -68,13 +70,15 @@ function Shell({ device, children }: { device: Device; children: ReactNode }) {
 }
 
 /** The entry starts Firebase first, and hands in the device and the vendors' adapters. */
-export function App({ device, vendors }: AppProps) {
+export function App({ device, vendors, privacyPolicyUrl }: AppProps) {
   return (
     <Shell device={device}>
       <VendorsContext value={vendors}>
-        <MemberCache>
-          <RootNavigator />
-        </MemberCache>
+        <PrivacyPolicyContext value={privacyPolicyUrl}>
+          <MemberCache>
+            <RootNavigator />
+          </MemberCache>
+        </PrivacyPolicyContext>
       </VendorsContext>
     </Shell>
   );

@@ -26,7 +26,11 @@ if (missing.length === 0) {
 
 const Seatglow = () =>
   missing.length === 0 ? (
-    <App device={phone} vendors={vendors} />
+    <App
+      device={phone}
+      vendors={vendors}
+      privacyPolicyUrl={Config.PRIVACY_POLICY_URL}
+    />
   ) : (
     <UnconfiguredApp device={phone} missing={missing} />
   );

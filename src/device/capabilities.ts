@@ -6,6 +6,7 @@ import type {
   PickedFile,
 } from '../../domain/media/attachments';
 import type { PushMessage } from '../../domain/push/model';
+import type { ThemeChoice } from '../themes';
 
 export interface DateTimeInputProps {
   mode: 'date' | 'time';
@@ -13,6 +14,8 @@ export interface DateTimeInputProps {
   /** `YYYY-MM-DD` or `HH:mm`, with no time zone. Empty until one is chosen. */
   value: string;
   onChange(value: string): void;
+  /** The picker could not be opened. */
+  onError(error: unknown): void;
 }
 
 /** Each gives null when the member backs out. */
@@ -51,6 +54,8 @@ export interface Notifications {
   show(message: PushMessage): Promise<void>;
   /** Also hears, once, a tap that came before it was called, as one that launched the app does. */
   onTap(handler: (message: PushMessage) => void): () => void;
+  /** Removes the shown notifications that lead to a record. */
+  dismissAbout(targetId: string): Promise<void>;
   setBadge(count: number): Promise<void>;
   clear(): Promise<void>;
 }
@@ -66,6 +71,8 @@ export interface Device {
   /** Where a sign-in is kept between launches. */
   signInPersistence: Persistence;
   hideSplash(): void;
+  /** Makes the system's own parts, such as the keyboard and dialogs, match the app. */
+  applyTheme(choice: ThemeChoice): void;
   reportCrash(error: unknown): void;
   openSystemSettings(): Promise<void>;
   /** Resolves once the window is open or has closed. How it ended is for the order to say. */

@@ -4,7 +4,12 @@ import {
   useRememberedMember,
   useTidyPhone,
 } from '../hooks';
-import { InvitationScreen, RecoveryScreen, SignInScreen } from '../screens';
+import {
+  InvitationScreen,
+  PrivacyScreen,
+  RecoveryScreen,
+  SignInScreen,
+} from '../screens';
 import { ChildlessStack, MemberStack } from './MemberStack';
 import { Screen, ScreenStack } from './stack';
 
@@ -25,6 +30,7 @@ export function RootNavigator() {
       <Screen name="SignIn" component={SignInScreen} />
       <Screen name="Invitation" component={InvitationScreen} />
       <Screen name="Recovery" component={RecoveryScreen} />
+      <Screen name="Privacy" component={PrivacyScreen} />
     </ScreenStack>
   );
 }

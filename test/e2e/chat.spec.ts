@@ -134,6 +134,23 @@ test('a file that is too large or of the wrong kind is refused before upload', a
   }
 });
 
+test('a web address in a message opens, and nothing else becomes a link', async ({
+  branch,
+  phone,
+}) => {
+  const { app } = await inRoom(branch, phone);
+  const address = `${originOf('desk')}/mailbox?to=form`;
+  const text = `Fill in (${address}). Maths.is javascript:alert(1) seatglow://payment-return file:///a <a href="x">b</a>`;
+  await app.say(text);
+  await app.shows(text, /^\d\d:\d\d$/);
+  await expect(app.getByRole('link')).toHaveText([address]);
+  const [opened] = await Promise.all([
+    app.context().waitForEvent('page'),
+    app.press(address, 'link'),
+  ]);
+  await expect(opened).toHaveURL(address);
+});
+
 test('an upload that fails stays queued until the store is back', async ({
   branch,
   phone,

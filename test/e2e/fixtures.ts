@@ -60,6 +60,7 @@ export const test = base.extend({
           path: testInfo.outputPath(`phone-${index}.png`),
         });
       }
+      await page.hangUp();
       await page.context().close();
     }
     expect([...faults, ...(await missingIndexes(PROJECT_ID))]).toEqual([]);

@@ -7,7 +7,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Appearance, Linking, Modal, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import ImagePicker from 'react-native-image-crop-picker';
 import { openSettings, requestNotifications } from 'react-native-permissions';
@@ -119,6 +119,48 @@ test('a push tapped while the app is closed opens its screen, once', async () =>
   expect(screen.getByRole('button', { name: 'Home' })).toBeSelected();
 });
 
+test("opening a room takes its notifications out of the tray, and no other's", async () => {
+  const [own, other] = [
+    pushWithId('own'),
+    { ...pushWithId('other'), target: { screen: 'ChatRoom', id: 'p1_t12' } },
+  ].map(notificationOf);
+  notifee.getDisplayedNotifications.mockResolvedValueOnce([own, other]);
+  await rememberVisit(parent);
+  await launch();
+  await tap('Chat');
+  await tap(/Sora Lee/);
+  expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([[own.id]]);
+});
+
+test("the chosen theme reaches the system's keyboard and dialogs", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await rememberVisit(parent);
+  await launch();
+  await tap('More');
+  await tap(en.settings.appearance);
+  fireEvent.press(screen.getByRole('radio', { name: en.themes.system }));
+  expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
+});
+
+test('the privacy policy opens before there is an account', async () => {
+  const privacyPolicyUrl = 'https://example.com/privacy';
+  await launch({ privacyPolicyUrl });
+  await tap(en.auth.enterCode);
+  await tap(en.privacy.title);
+  await tap(en.privacy.policy);
+  expect(Linking.openURL).toHaveBeenCalledWith(privacyPolicyUrl);
+});
+
+test('a code is typed on a Latin keyboard', async () => {
+  await launch();
+  await tap(en.auth.enterCode);
+  const { inputMode, keyboardType } = screen.getByLabelText(en.auth.code).props;
+  expect([inputMode, keyboardType]).toEqual([
+    undefined,
+    Platform.select({ ios: 'ascii-capable', android: 'visible-password' }),
+  ]);
+});
+
 test.each(['getGenericPassword', 'setGenericPassword'])(
   'nothing is cleared when %s throws once at launch',
   async method => {
@@ -149,7 +191,7 @@ test.each([
   async (choice, method, code, reason) => {
     ImagePicker[method].mockRejectedValueOnce(nativeError(code));
     await rememberVisit(parent);
-    await launch({ media: {} });
+    await launch({ vendors: { media: {} } });
     await tap('Chat');
     await tap(/Sora Lee/);
     await tap('Attach');

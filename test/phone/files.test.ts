@@ -22,11 +22,20 @@ describe.each([
 ])('a photo from the %s', (source, method, denial, reason) => {
   const open = ImagePicker[method];
 
+  beforeEach(() => {
+    if (Platform.OS === 'android') {
+      for (const folder of [
+        '/external/Pictures',
+        '/external-cache/temp',
+        '/app/Caches/react-native-image-crop-picker',
+      ]) {
+        files.set(`${folder}/original.jpg`, 'original');
+      }
+    }
+  });
+
   test('is shrunk, and leaves no copy after signing out', async () => {
     files.set('/tmp/small.jpg', 'small');
-    if (Platform.OS === 'android') {
-      files.set('/external/Pictures/original.jpg', 'original');
-    }
     open.mockResolvedValueOnce({
       path: `${Platform.OS === 'android' ? 'file://' : ''}/tmp/small.jpg`,
     });
@@ -51,9 +60,10 @@ describe.each([
     await expect(pickers.photo(source)).rejects.toMatchObject({ reason });
   });
 
-  test('fails with the picker', async () => {
+  test('fails with the picker, and leaves no original', async () => {
     open.mockRejectedValueOnce(nativeError('E_NO_IMAGE_DATA_FOUND'));
     await expect(pickers.photo(source)).rejects.toThrow('E_NO_IMAGE');
+    expect(files.size).toBe(0);
   });
 });
 
@@ -142,6 +152,18 @@ describe('a download', () => {
     expect(pathOf(uri)).toBe(`/app/Caches/documents/k1/${stored}`);
     expect(await download(name)).toBe(uri);
     expect(fs.downloadFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('of a file on this phone is a copy under its own name', async () => {
+    files.set('/outbox/m1', 'queued');
+    const uri = await documents.download('file:///outbox/m1', {
+      key: 'k2',
+      name: 'a.pdf',
+    });
+    expect([pathOf(uri), contentAt(uri)]).toEqual([
+      '/app/Caches/documents/k2/a.pdf',
+      'queued',
+    ]);
   });
 
   test.each([

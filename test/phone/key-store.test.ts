@@ -17,9 +17,16 @@ test('a secret never moves to another phone', async () => {
   );
 });
 
-test('a keychain that stays locked fails, and is not taken for an empty one', async () => {
-  await keychain.getGenericPassword.withImplementation(
+test.each([
+  ['getItem', 'getGenericPassword'],
+  ['setItem', 'setGenericPassword'],
+  ['removeItem', 'resetGenericPassword'],
+])('%s fails on a keychain that stays locked', async (operation, method) => {
+  await keychain[method].withImplementation(
     () => Promise.reject(nativeError('E_KEYSTORE_ACCESS_ERROR')),
-    () => expect(keyStore.getItem('user')).rejects.toThrow('E_KEYSTORE'),
+    () =>
+      expect(keyStore[operation]('user', 'token')).rejects.toThrow(
+        'E_KEYSTORE',
+      ),
   );
 });

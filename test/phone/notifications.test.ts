@@ -97,6 +97,35 @@ test.each([
   expect(await notifications.isAllowed()).toBe(allowed);
 });
 
+test('asking takes a refusal as an answer, and fails with the system', async () => {
+  const { notifications } = start();
+  const { requestNotifications } = require('react-native-permissions');
+  requestNotifications
+    .mockResolvedValueOnce({ status: 'blocked' })
+    .mockRejectedValueOnce(new Error('No activity'));
+  await notifications.ask();
+  expect(requestNotifications).toHaveBeenCalledWith([
+    'alert',
+    'badge',
+    'sound',
+  ]);
+  await expect(notifications.ask()).rejects.toThrow('No activity');
+});
+
+test.each([
+  ['background', 'chat', 1],
+  ['background', 'attendance', 0],
+  ['active', 'chat', 0],
+])(
+  'with the app %s, a push about %s adds %i to the badge',
+  async (state, category, added) => {
+    const { notifee, notifications } = start();
+    require('react-native').AppState.currentState = state;
+    await notifications.show({ ...pushWithId('e'), category });
+    expect(notifee.incrementBadgeCount).toHaveBeenCalledTimes(added);
+  },
+);
+
 test('clearing removes the notifications and the badge', async () => {
   const { notifee, notifications } = start();
   await notifications.setBadge(3);

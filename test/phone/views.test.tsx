@@ -10,16 +10,16 @@ import { PdfView } from '../../src/device/phone/PdfView';
 import { themes } from '../../src/themes';
 
 function openPicker(mode: 'date' | 'time', value: string) {
-  const onChange = jest.fn();
+  const [onChange, onError] = [jest.fn(), jest.fn()];
   render(
     <ThemeProvider value={themes.dark}>
-      <DateTimeInput label="Opens" {...{ mode, value, onChange }} />
+      <DateTimeInput label="Opens" {...{ mode, value, onChange, onError }} />
     </ThemeProvider>,
   );
   fireEvent.press(screen.getByRole('button', { name: /^Opens/ }));
   const shown =
     Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open;
-  return { picker: shown.mock.lastCall[0], onChange };
+  return { picker: shown.mock.lastCall[0], onChange, onError };
 }
 
 test.each([
@@ -41,6 +41,15 @@ test("with no choice made, Android's dialog changes nothing and iOS takes what i
     Platform.select({ android: [], ios: [['12:00']] }),
   );
 });
+
+if (Platform.OS === 'android') {
+  test('a dialog that cannot open is reported', () => {
+    const { picker, onError } = openPicker('date', '');
+    const failure = new Error('Not attached to an Activity');
+    picker.onError(failure);
+    expect(onError).toHaveBeenCalledWith(failure);
+  });
+}
 
 test('a PDF is shown from its file, and one that cannot be read is reported', () => {
   const onError = jest.fn();

@@ -107,6 +107,21 @@ test('a proposal changes nothing until that very time is accepted, and each step
   ]);
 });
 
+test('a teacher is told when a colleague replaces their proposal', async () => {
+  await Promise.all(
+    [teacher, branch.manager].map(member => desk.register(member)),
+  );
+  const request = await branch.request(student);
+  await propose(request, '18:00');
+  await triggering('sessionRequests', branch, () =>
+    confirm(request, '16:00', branch.manager),
+  );
+  expect([teacher, branch.manager].map(desk.shownTo)).toEqual([
+    ['Minjun Kim: Maths is confirmed for Tue, Mar 9 16:00'],
+    [],
+  ]);
+});
+
 test('a 16:00 session can be cancelled until 14:00:00, and an open request always', async () => {
   const [session, open] = [
     await branch.session(student, teacher),

@@ -98,6 +98,11 @@ export function asPhone(page) {
       await page.unroute(isBackend);
       await setOnline(true);
     },
+    /** Has the app end its listeners. The emulator would go on serving those of a page that just closes. */
+    async hangUp() {
+      const ended = page.waitForRequest(/TYPE=terminate/, { timeout: 1000 });
+      await Promise.allSettled([ended, page.evaluate(reportNetwork, false)]);
+    },
     saved: () => page.evaluate(() => JSON.stringify(localStorage)),
   });
 }

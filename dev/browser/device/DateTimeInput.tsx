@@ -19,15 +19,14 @@ export function DateTimeInput({
   value,
   onChange,
 }: DateTimeInputProps) {
-  const { dark, colors } = useTheme();
-  const colorScheme = dark ? 'dark' : 'light';
+  const { colors } = useTheme();
   return (
     <input
       type={mode}
       aria-label={label}
       value={value}
       onChange={event => onChange(event.target.value)}
-      style={{ ...STYLE, color: colors.text, colorScheme }}
+      style={{ ...STYLE, color: colors.text }}
     />
   );
 }

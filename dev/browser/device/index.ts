@@ -11,6 +11,10 @@ import { pickers } from './pickers';
 export const browser: Device = {
   signInPersistence: browserLocalPersistence,
   hideSplash() {},
+  applyTheme(choice) {
+    document.body.style.colorScheme =
+      choice === 'system' ? 'light dark' : choice;
+  },
   reportCrash: console.error,
   openSystemSettings: allowNotifications,
   async openPaymentWindow(url) {

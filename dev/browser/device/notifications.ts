@@ -23,6 +23,7 @@ export const notifications: Notifications = {
   async show(message) {
     if (await isAllowed()) {
       const banner = element('button', {
+        id: `about-${message.target.id}`,
         className: 'notification',
         onclick() {
           banner.remove();
@@ -39,6 +40,8 @@ export const notifications: Notifications = {
     onTap = handler;
     return () => (onTap = undefined);
   },
+  dismissAbout: async targetId =>
+    document.getElementById(`about-${targetId}`)?.remove(),
   async setBadge(count) {
     document.title = count > 0 ? `(${count}) Seatglow` : 'Seatglow';
   },

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual, without } from 'es-toolkit';
 import { calendarDateAt, clockTimeAt } from '../../../domain/common/calendar';
 import type { SessionRequest } from '../../../domain/mentoring/model';
 import { branchOf, parentIdsOf } from '../branch/lookups';
@@ -16,6 +16,17 @@ function newsOf(
     return null;
   }
   return proposal ? 'proposed' : changedBy === 'student' ? 'kept' : 'retracted';
+}
+
+/** The teacher whose proposal a colleague's proposal or confirmation has just replaced. */
+function displacedIn(
+  before: SessionRequest | undefined,
+  { proposal, teacherId }: SessionRequest,
+) {
+  const answeredBy = proposal?.teacherId ?? teacherId;
+  return answeredBy
+    ? without(compact([before?.proposal?.teacherId]), answeredBy)
+    : [];
 }
 
 /** Tells the other side of each change, and both sides of one that the branch made. */
@@ -40,7 +51,7 @@ export const pushRequestChange: Trigger<'sessionRequests'> = async (
   await notify(
     [
       ...(changedBy === 'student' ? [] : [studentId, ...parentIds]),
-      ...(changedBy === 'teacher' ? [] : staff),
+      ...(changedBy === 'teacher' ? displacedIn(before, request) : staff),
     ],
     {
       cause: [id, news, request.changedAt],

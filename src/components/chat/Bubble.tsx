@@ -4,6 +4,7 @@ import { space, useColors, type Tone } from '../../themes';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
 import { Row, Stack } from '../layout/Stack';
+import { LinkedText } from '../texts/LinkedText';
 import { Text } from '../texts/Text';
 
 interface BubbleProps {
@@ -32,9 +33,7 @@ export function Bubble({ own, author, text, status, children }: BubbleProps) {
         <View
           style={[styles.bubble, { backgroundColor: own ? accentFill : card }]}
         >
-          <Text tone={own ? 'onAccent' : 'text'} selectable>
-            {text}
-          </Text>
+          <LinkedText tone={own ? 'onAccent' : undefined}>{text}</LinkedText>
         </View>
       ) : null}
       <Row gap="xs">

@@ -37,6 +37,8 @@ export function CodeField({
           maxLength: 1000,
           value,
           onChangeText: typed => onChange(codeIn(typed)),
+          // Their `inputMode` would override this, and a Korean phone would offer Hangul.
+          inputMode: undefined,
           keyboardType: Platform.select({
             ios: 'ascii-capable',
             android: 'visible-password',

@@ -1,6 +1,7 @@
 import { useDevice } from '../../device';
 import { useWords } from '../../i18n';
 import { IconButton } from '../buttons/IconButton';
+import { showToast } from '../states/Toasts';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface DateTimeFieldProps extends FieldProps<string> {
@@ -17,7 +18,7 @@ export function DateTimeField({
   ...frame
 }: DateTimeFieldProps) {
   const { t } = useWords();
-  const { DateTimeInput } = useDevice();
+  const { DateTimeInput, reportCrash } = useDevice();
   return (
     <FieldFrame {...frame}>
       <DateTimeInput
@@ -25,6 +26,10 @@ export function DateTimeField({
         label={frame.label}
         value={value}
         onChange={onChange}
+        onError={error => {
+          reportCrash(error);
+          showToast(t('crash.title'), 'error');
+        }}
       />
       {clearable && value !== '' && (
         <IconButton

@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../themes';
 import { Loaded, type Loadable } from '../states/Loaded';
-import { PageFrame, useBottomSpace, type PageFrameProps } from './PageFrame';
+import { PageFrame, type PageFrameProps } from './PageFrame';
+import { useBottomSpace } from './PageParts';
 
 interface ListPageProps<T>
   extends

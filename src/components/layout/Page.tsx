@@ -1,31 +1,60 @@
 import type { Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../themes';
-import { PageFrame, useBottomSpace, type PageFrameProps } from './PageFrame';
+import { type PageFrameProps } from './PageFrame';
+import { PageFooter, PageGround, useBottomSpace } from './PageParts';
+
+export type PageScroller = KeyboardAwareScrollViewRef;
 
 interface PageProps extends PageFrameProps {
   centered?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<PageScroller>;
 }
 
-/** A screen whose content scrolls. */
-export function Page({ centered, scrollRef, children, ...frame }: PageProps) {
+/** A screen whose content scrolls. The field being typed in stays above the keyboard and the footer. */
+export function Page({
+  centered,
+  scrollRef,
+  footer,
+  children,
+  ...ground
+}: PageProps) {
   const bottomSpace = useBottomSpace();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <PageFrame {...frame}>
-      <ScrollView
+    <PageGround {...ground}>
+      <KeyboardAwareScrollView
         ref={scrollRef}
         tabIndex={0}
+        bottomOffset={footerHeight + space.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
           centered && styles.centered,
-          { paddingBottom: frame.footer ? space.md : bottomSpace },
+          { paddingBottom: footer ? space.md : bottomSpace },
         ]}
       >
         {children}
-      </ScrollView>
-    </PageFrame>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          onLayout={({ nativeEvent }) =>
+            setFooterHeight(nativeEvent.layout.height)
+          }
+        >
+          <PageFooter>{footer}</PageFooter>
+        </KeyboardStickyView>
+      ) : null}
+    </PageGround>
   );
 }
 

@@ -22,7 +22,7 @@ const toDate = ({ mode, value }: DateTimeInputProps) =>
   ).toDate();
 
 export function DateTimeInput(props: DateTimeInputProps) {
-  const { mode, label, value, onChange } = props;
+  const { mode, label, value, onChange, onError } = props;
   const { t, date, language } = useWords();
   const { dark } = useTheme();
   const [unfolded, setUnfolded] = useState(false);
@@ -40,7 +40,7 @@ export function DateTimeInput(props: DateTimeInputProps) {
 
   function open() {
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+      DateTimePickerAndroid.open({ ...picker, is24Hour: true, onError });
     } else {
       // The wheel reports only movement, so what it first shows is taken as chosen.
       choose(picker.value);

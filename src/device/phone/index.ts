@@ -1,4 +1,5 @@
 import { getReactNativePersistence } from 'firebase/auth';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { openSettings } from 'react-native-permissions';
 import type { Device } from '../capabilities';
@@ -17,6 +18,8 @@ export { startCrashReports } from './crash-reports';
 export const phone: Device = {
   signInPersistence: getReactNativePersistence(keyStore),
   hideSplash: () => BootSplash.hide({ fade: true }),
+  applyTheme: choice =>
+    Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
   reportCrash,
   openSystemSettings: () => openSettings(),
   openPaymentWindow,

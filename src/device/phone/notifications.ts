@@ -58,7 +58,7 @@ export const notifications: Notifications = {
     AuthorizationStatus.AUTHORIZED,
   ask: () => requestNotifications(['alert', 'badge', 'sound']),
   async show(message) {
-    const { id, title, body, category } = message;
+    const { id, title, body, category, target } = message;
     const channelId = await notifee.createChannel({
       id: category,
       name: i18n.t(`notifications.categories.${category}`),
@@ -67,7 +67,7 @@ export const notifications: Notifications = {
     // Android reads a notification's text as HTML.
     const plain = Platform.OS === 'android' ? escape : String;
     await notifee.displayNotification({
-      id,
+      id: `${target.id} ${id}`,
       title: plain(title),
       body: plain(body),
       data: { message: JSON.stringify(message) },
@@ -94,6 +94,14 @@ export const notifications: Notifications = {
       onTap = undefined;
     };
   },
+  async dismissAbout(targetId) {
+    for (const { id } of await notifee.getDisplayedNotifications()) {
+      if (id?.startsWith(`${targetId} `)) {
+        await notifee.cancelDisplayedNotification(id);
+      }
+    }
+  },
+
   setBadge: count => notifee.setBadgeCount(count),
   async clear() {
     await Promise.all([

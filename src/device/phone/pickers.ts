@@ -1,4 +1,6 @@
 import {
+  CachesDirectoryPath,
+  ExternalCachesDirectoryPath,
   ExternalDirectoryPath,
   mkdir,
   moveFile,
@@ -33,12 +35,23 @@ async function pickPhoto(source: 'camera' | 'library') {
     compressImageQuality: 0.85,
   });
   // Android puts the scheme before the path and escapes nothing.
-  const photo = await adopt(path.replace(/^file:\/\//, ''));
+  return {
+    ...(await adopt(path.replace(/^file:\/\//, ''))),
+    name: 'photo.jpg',
+  };
+}
+
+/** On Android the picker leaves a full-size original, with its location, in one of these. */
+async function removeOriginals() {
   if (Platform.OS === 'android') {
-    // The camera's full-size original is left here, with its location.
-    await removePath(`${ExternalDirectoryPath}/Pictures`);
+    await Promise.all(
+      [
+        `${ExternalDirectoryPath}/Pictures`,
+        `${ExternalCachesDirectoryPath}/temp`,
+        `${CachesDirectoryPath}/react-native-image-crop-picker`,
+      ].map(removePath),
+    );
   }
-  return { ...photo, name: 'photo.jpg' };
 }
 
 async function pickDocument(maxMb: number) {
@@ -58,6 +71,7 @@ async function pickDocument(maxMb: number) {
 }
 
 export const pickers: Pickers = {
-  photo: source => pickPhoto(source).catch(nullIfCancelled),
+  photo: source =>
+    pickPhoto(source).finally(removeOriginals).catch(nullIfCancelled),
   document: maxMb => pickDocument(maxMb).catch(nullIfCancelled),
 };

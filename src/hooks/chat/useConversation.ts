@@ -1,15 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
+import type { Message } from '../../../domain/chat/model';
 import { sidesFor, type ChatRoom } from '../../../domain/chat/model';
+import type { QueuedMessage } from '../../redux';
 import { usePhoneState } from '../../redux';
-import { hushPushes, markRoomRead, messagesFeed } from '../../services';
+import { markRoomRead, messagesFeed } from '../../services';
 import { useMember } from '../auth/useSession';
-import { useInForeground } from '../common/useInForeground';
 import { usePaged } from '../data/usePaged';
+import { useInSight } from '../push/useInSight';
 
 const FIRST_PAGE = 30;
+
+/** A message in a room: stored, or still on this phone. */
+export type ChatLine = Message | QueuedMessage;
 
 /** A room's messages, newest first, led by those still on this phone. It marks what the member sees as read. */
 export function useConversation(room: ChatRoom) {
@@ -30,18 +34,13 @@ export function useConversation(room: ChatRoom) {
     [queued, stored.data],
   );
 
-  const [focused, inForeground] = [useIsFocused(), useInForeground()];
-  useEffect(
-    () => (focused && inForeground ? hushPushes(room.id) : undefined),
-    [focused, inForeground, room.id],
-  );
+  const inSight = useInSight(room.id);
 
   const newest = stored.data?.find(
     ({ sideId }) => sideId !== sidesFor(room, memberId).own.id,
   );
   const isNews = newest?.readAt === null || room.unreadBy.includes(memberId);
-  const seenUpTo =
-    focused && inForeground && !stored.offline && isNews && newest?.sentAt;
+  const seenUpTo = inSight && !stored.offline && isNews && newest?.sentAt;
   useEffect(() => {
     if (seenUpTo) {
       // The rules refuse a mark behind one from the member's other phone, which loses nothing.

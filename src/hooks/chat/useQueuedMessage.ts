@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDispatch } from 'react-redux';
-import type { Message } from '../../../domain/chat/model';
 import { useDevice } from '../../device';
 import {
   messageDequeued,
@@ -31,6 +30,4 @@ export function useQueuedMessage({ id, file, attachment }: QueuedMessage) {
   };
 }
 
-/** A message in a room: stored, or still on this phone. */
-export type ChatLine = Message | QueuedMessage;
 export type { QueuedMessage };

@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useDevice } from '../../device';
 import { i18n, phoneLanguage } from '../../i18n';
 import {
   preferencesChanged,
@@ -27,5 +28,9 @@ export function useAppliedPreferences() {
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
+  const device = useDevice();
+  useLayoutEffect(() => {
+    device.applyTheme(theme);
+  }, [device, theme]);
   return themes[theme === 'system' ? system : theme];
 }

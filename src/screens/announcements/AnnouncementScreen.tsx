@@ -3,6 +3,7 @@ import type { Announcement } from '../../../domain/announcements/model';
 import {
   Divider,
   Found,
+  LinkedText,
   Page,
   PillButton,
   Row,
@@ -14,6 +15,7 @@ import {
 import {
   useAnnouncement,
   useBranch,
+  useInSight,
   useMember,
   useOfflineBanner,
   useRemoveAnnouncement,
@@ -99,7 +101,7 @@ function AnnouncementPage({
       </Stack>
       <Divider />
       <Stack>
-        <Text selectable>{body}</Text>
+        <LinkedText>{body}</LinkedText>
       </Stack>
       {attachments.map(file => (
         <FileTile key={file.key} file={file} />
@@ -111,6 +113,7 @@ function AnnouncementPage({
 export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>) {
   const source = useAnnouncement(route.params.id);
   const banner = useOfflineBanner(source);
+  useInSight(route.params.id);
   return (
     <Found source={source}>
       {announcement => (

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import {
   Checkbox,
   CodeField,
+  LinkButton,
   Page,
+  Row,
   SubmitButton,
   Text,
   TextField,
@@ -10,8 +12,9 @@ import {
 } from '../../components';
 import { useCallForm, useSignIn } from '../../hooks';
 import { useWords } from '../../i18n';
+import type { ScreenProps } from '../../types';
 
-export function InvitationScreen() {
+export function InvitationScreen({ navigation }: ScreenProps<'Invitation'>) {
   const { t } = useWords();
   const { signIn } = useSignIn();
   const [stay, setStay] = useState(true);
@@ -40,7 +43,13 @@ export function InvitationScreen() {
         hint={t('auth.passwordHint')}
         onSubmit={form.submit}
       />
-      <Checkbox label={t('auth.stay')} value={stay} onChange={setStay} />
+      <Row spread wrap>
+        <Checkbox label={t('auth.stay')} value={stay} onChange={setStay} />
+        <LinkButton
+          label={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </Row>
     </Page>
   );
 }

@@ -55,6 +55,7 @@ export function ClosedDaysFields({
         onStep={steps => setMonth(addMonths(month, steps))}
       />
       <MonthGrid
+        today={today}
         month={month}
         renderDay={day => {
           const closed = dates.value.includes(day);

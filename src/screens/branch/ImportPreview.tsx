@@ -49,8 +49,8 @@ function PreviewRow({ row, name, entry, verdict }: ImportRow) {
                   ),
                 ),
               ].join('\n')}
-        </Text>{' '}
-      </Stack>{' '}
+        </Text>
+      </Stack>
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import {
   deskBranch,
   sidesFor,
@@ -10,7 +11,6 @@ import {
   Loaded,
   Notice,
   PageFrame,
-  Stack,
   Text,
   TitleBar,
 } from '../../components';
@@ -22,6 +22,7 @@ import {
   useSideIdentity,
 } from '../../hooks';
 import { useWords } from '../../i18n';
+import { space } from '../../themes';
 import type { ScreenProps } from '../../types';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -38,6 +39,7 @@ function Conversation({ room }: { room: ChatRoom }) {
         </TitleBar>
       }
       banner={useOfflineBanner(conversation)}
+      tintedFooter={room.open}
       footer={
         room.open ? (
           <Composer room={room} />
@@ -47,11 +49,9 @@ function Conversation({ room }: { room: ChatRoom }) {
       }
     >
       {room.memberIds.some(deskBranch) && (
-        <Stack>
-          <Text size="tiny" tone="muted" centered>
-            {t('chat.deskNote')}
-          </Text>
-        </Stack>
+        <Text size="tiny" tone="muted" centered style={styles.note}>
+          {t('chat.deskNote')}
+        </Text>
       )}
       {conversation.lines.length > 0 ? (
         <MessageList
@@ -81,3 +81,7 @@ export function ChatRoomScreen({ route }: ScreenProps<'ChatRoom'>) {
     </Found>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { flexShrink: 0, paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

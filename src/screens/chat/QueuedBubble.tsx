@@ -50,7 +50,7 @@ export function QueuedBubble({ message }: { message: QueuedMessage }) {
             }
           />
         </View>
-      )}{' '}
+      )}
     </>
   );
 }

@@ -69,7 +69,7 @@ export function KitchenScreen() {
       <Loaded source={kitchen}>
         {menus => (
           <>
-            <MonthGrid month={month} renderDay={renderDay} />
+            <MonthGrid today={today} month={month} renderDay={renderDay} />
             <Text size="small" tone="muted">
               {t('kitchen.legend')}
             </Text>

@@ -22,6 +22,7 @@ import {
   useMealCalendar,
   useOfflineBanner,
   usePaymentWindow,
+  useToday,
 } from '../../hooks';
 import { useWords } from '../../i18n';
 import { dotted } from '../../utils';
@@ -48,6 +49,7 @@ export function MealMonth({
 }: MealMonthProps) {
   const { t, date, money } = useWords();
   const { currency } = useBranch();
+  const today = useToday();
   const calendar = useMealCalendar(month, picked, onPick);
   const { navigate } = useNavigation();
   const paymentWindow = usePaymentWindow();
@@ -138,7 +140,7 @@ export function MealMonth({
             />
           ) : (
             <>
-              <MonthGrid month={month} renderDay={renderDay} />
+              <MonthGrid today={today} month={month} renderDay={renderDay} />
               {open.length > 0 && (
                 <LinkButton
                   label={t(

@@ -53,6 +53,7 @@ export function AttendanceCalendar({
         onStep={steps => setMonth(addMonths(month, steps))}
       />
       <MonthGrid
+        today={today}
         month={month}
         renderDay={day => {
           const attendance = days[day]?.attendance;

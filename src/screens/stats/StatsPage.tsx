@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
 import { monthOf, type IsoDate } from '../../../domain/common/calendar';
+import type { PageScroller } from '../../components';
 import { EmptyState, Loaded, Page } from '../../components';
 import {
   useOfflineBanner,
@@ -26,7 +26,7 @@ export function StatsPage({
   const { t } = useWords();
   const student = useStudent();
   const stats = useStudentStats(period.date);
-  const scroll = useRef<ScrollView>(null);
+  const scroll = useRef<PageScroller>(null);
 
   function openDay(date: IsoDate) {
     period.openDay(date);

@@ -23,6 +23,7 @@ export const fs = {
   CachesDirectoryPath: '/app/Caches',
   DocumentDirectoryPath: '/app/My Documents',
   ExternalDirectoryPath: '/external',
+  ExternalCachesDirectoryPath: '/external-cache',
   mkdir: jest.fn(async () => {}),
   exists: async (path: string) => under(path).length > 0,
   stat: async (path: string) => ({ size: read(path).length }),

@@ -9,12 +9,12 @@ import {
 } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import { deleteApp, getApps } from 'firebase/app';
+import { AppState } from 'react-native';
 import { App } from '../../../App';
 import { totalsOf } from '../../../domain/attendance/totals';
 import type { User } from '../../../domain/auth/model';
 import { HOUR, weekRange } from '../../../domain/common/calendar';
 import { phone } from '../../../src/device/phone';
-import type { Vendors } from '../../../src/hooks';
 import { CACHE_KEY, createCache } from '../../../src/hooks/data/cache';
 import { PAGE_SIZE } from '../../../src/hooks/data/usePaged';
 import { createStore, signedIn } from '../../../src/redux';
@@ -79,9 +79,10 @@ export async function rememberVisit(member: User) {
   await persistQueryClientSave({ queryClient: client, ...persistOptions });
 }
 
-export async function launch(vendors: Vendors = {}) {
+export async function launch(handedIn = {}) {
+  AppState.currentState = 'active';
   const { auth } = services.startFirebase(PROJECT, phone.signInPersistence);
-  render(<App device={phone} vendors={vendors} />);
+  render(<App device={phone} vendors={{}} {...handedIn} />);
   await act(() => auth.authStateReady());
   return auth;
 }

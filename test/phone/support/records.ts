@@ -107,6 +107,6 @@ export const pushWithId = (id: string): PushMessage => ({
 
 /** A push as notifee reports it once it has been shown. */
 export const notificationOf = (message: PushMessage) => ({
-  id: message.id,
+  id: `${message.target.id} ${message.id}`,
   data: { message: JSON.stringify(message) },
 });
