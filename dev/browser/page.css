@@ -11,6 +11,15 @@
   src: url(../../assets/fonts/NotoSans-Bold.ttf);
 }
 
+/* Noto Sans has no Hangul. A phone falls back to a font of the same weight, and a browser must be told to. */
+@font-face {
+  font-family: NotoSans-Bold;
+  src:
+    local('Noto Sans CJK KR Bold'), local('Apple SD Gothic Neo Bold'),
+    local('Malgun Gothic Bold');
+  unicode-range: U+AC00-D7A3;
+}
+
 html,
 body {
   height: 100%;

@@ -109,3 +109,6 @@ export const mayCancel = (member: User, order: MealOrder) =>
   (member.role === 'parent' || member.id === order.payerId);
 
 export const mainDish = (items: string) => items.split(/[,\n]/)[0]!;
+
+export const sideDishes = (items: string) =>
+  items.slice(mainDish(items).length + 1).trim();

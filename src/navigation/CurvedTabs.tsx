@@ -28,7 +28,7 @@ const { Navigator, Screen } = CurvedBottomBarExpo as unknown as Record<
 
 export function CurvedTabs({ tabs }: { tabs: Tab[] }) {
   const { t } = useWords();
-  const { tabBar, line } = useColors();
+  const { page, tabBar, line } = useColors();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const width = Math.min(useSafeAreaFrame().width, useWindowDimensions().width);
@@ -71,7 +71,11 @@ export function CurvedTabs({ tabs }: { tabs: Tab[] }) {
         bgColor={tabBar}
         borderColor={line}
         borderWidth={1}
-        style={{ borderBottomWidth: bottom, borderBottomColor: tabBar }}
+        style={{
+          backgroundColor: page,
+          borderBottomWidth: bottom,
+          borderBottomColor: tabBar,
+        }}
         screenOptions={{ headerShown: false }}
         tabBar={button}
         renderCircle={button}

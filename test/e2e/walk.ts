@@ -11,6 +11,9 @@ const STRINGS = { en: flattenObject(en), ko: flattenObject(ko) };
 export async function restartWith(app, preferences) {
   await expect.poll(app.saved).toContain('persist:phone');
   await app.addInitScript(chosen => {
+    if (window !== window.top) {
+      return;
+    }
     const key = Object.keys(localStorage).find(one =>
       one.endsWith('persist:phone'),
     );
@@ -52,9 +55,13 @@ export async function take(app, step, language) {
   );
 }
 
-/** Runs in the page: text that reaches past the screen's edge. */
+/** Runs in the page: text that reaches past the screen's edge. A row of choices may scroll there. */
 const spilling = () =>
-  [...document.querySelectorAll('[dir=auto]:not([aria-hidden=true] *)')]
+  [
+    ...document.querySelectorAll(
+      '[dir=auto]:not([aria-hidden=true] *, [role=radiogroup] *)',
+    ),
+  ]
     .filter(text => text.getBoundingClientRect().right > window.innerWidth + 1)
     .map(text => text.textContent);
 

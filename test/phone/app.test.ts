@@ -99,6 +99,8 @@ describe('an offline launch with no vendors', () => {
     await tap(/Sora Lee/);
     await tap('Attach');
     expect(await screen.findByText(en.errors.mediaNotSetUp)).toBeOnTheScreen();
+    // The toast slides in and out.
+    await act(() => jest.advanceTimersByTimeAsync(8000));
 
     await tap('Back');
     await tap('More');

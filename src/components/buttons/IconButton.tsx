@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import type { Tone } from '../../themes';
 import { radius, TOUCH_SIZE, useColors } from '../../themes';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
@@ -8,11 +9,12 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress(): void;
+  tone?: Tone;
   filled?: boolean;
   disabled?: boolean;
 }
 
-export function IconButton({ icon, filled, ...touch }: IconButtonProps) {
+export function IconButton({ icon, tone, filled, ...touch }: IconButtonProps) {
   const { accentFill } = useColors();
   return (
     <Touchable
@@ -23,7 +25,7 @@ export function IconButton({ icon, filled, ...touch }: IconButtonProps) {
         touch.disabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} tone={filled ? 'onAccent' : 'text'} />
+      <Icon name={icon} tone={filled ? 'onAccent' : tone} />
     </Touchable>
   );
 }

@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    top: -8,
-    left: 14,
+    top: -11,
+    left: 16,
     width: 40,
     alignItems: 'flex-start',
   },

@@ -14,7 +14,8 @@ interface DayTileProps extends TouchableProps {
 
 export function DayTile({
   date,
-  note = ' ',
+  // An empty line keeps the number level with its neighbors'.
+  note = '\u00A0',
   noteTone = 'muted',
   look,
   ...touch

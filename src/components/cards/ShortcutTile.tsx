@@ -22,7 +22,12 @@ export function ShortcutTile({
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Icon name={icon} tone="accent" size={24} />
-      <Text size="tiny" weight="medium" centered>
+      <Text
+        size="tiny"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {label}
       </Text>
       <View style={styles.badge}>
@@ -34,11 +39,11 @@ export function ShortcutTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    minWidth: '26%',
+    flex: 1,
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 0,
   },
+  label: { letterSpacing: -0.4 },
   badge: { position: 'absolute', top: space.sm, right: space.sm },
 });

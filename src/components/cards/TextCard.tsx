@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { Tone } from '../../themes';
 import { Stack } from '../layout/Stack';
 import { Text } from '../texts/Text';
@@ -7,10 +8,12 @@ export function TextCard({
   title,
   text,
   edge,
+  children,
 }: {
   title: string;
   text: string;
   edge?: Tone;
+  children?: ReactNode;
 }) {
   return (
     <Card edge={edge}>
@@ -20,6 +23,7 @@ export function TextCard({
         </Text>
         <Text tone="muted">{text}</Text>
       </Stack>
+      {children}
     </Card>
   );
 }

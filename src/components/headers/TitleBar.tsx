@@ -44,5 +44,5 @@ export function TitleBar({ title, action, children }: TitleBarProps) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, paddingHorizontal: space.xs },
-  action: { minWidth: TOUCH_SIZE, gap: 0 },
+  action: { minWidth: TOUCH_SIZE, paddingRight: space.sm },
 });

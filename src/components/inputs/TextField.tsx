@@ -79,6 +79,7 @@ export function TextField({
       <View style={styles.trailing}>
         {secret && (
           <IconButton
+            tone="muted"
             icon={revealed ? 'eye' : 'eye-off'}
             label={t(revealed ? 'common.hideTyping' : 'common.showTyping')}
             onPress={() => setRevealed(!revealed)}
@@ -86,6 +87,7 @@ export function TextField({
         )}
         {kind === 'search' && value !== '' && (
           <IconButton
+            tone="muted"
             icon="x"
             label={t('common.clear')}
             onPress={() => onChange('')}

@@ -3,7 +3,7 @@ import { Text } from '../texts/Text';
 
 export function FactRow({ label, value }: { label: string; value: string }) {
   return (
-    <Row accessible spread wrap>
+    <Row accessible gap="xs" spread wrap>
       <Text>{label}</Text>
       <Text tone="muted" selectable>
         {value}

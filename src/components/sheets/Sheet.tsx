@@ -67,7 +67,13 @@ export function Sheet({
           style={[styles.sheet, { backgroundColor: page, borderColor: line }]}
         >
           <Row style={styles.header}>
-            <Text role="heading" size="heading" weight="bold" fill>
+            <Text
+              role="heading"
+              size="heading"
+              weight="bold"
+              fill
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="x" label={t('common.close')} onPress={close} />
@@ -123,6 +129,7 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingVertical: space.sm,
   },
+  title: { paddingVertical: space.sm },
   question: { paddingBottom: space.md },
   content: { paddingHorizontal: space.lg, gap: space.md },
 });

@@ -39,5 +39,5 @@ export function useSettingsForm(onSaved: () => void) {
     await call('saveSettings', settings);
     onSaved();
   });
-  return { ...form, pending };
+  return { ...form, busy: form.busy && !pending, pending };
 }

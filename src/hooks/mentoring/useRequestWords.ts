@@ -10,11 +10,12 @@ import { useBranch } from '../branch/useScope';
 export function useRequestWords(request: SessionRequest) {
   const { t, dateAndTime } = useWords();
   const { timezone } = useBranch(request.branchId);
-  const { role } = useMember();
+  const { id: memberId, role } = useMember();
   const { type, subject, status, proposal, endedBy, declineReason } = request;
   const at = startOf(request);
-  // A teacher's card lists the preferred times as buttons.
-  const preferred = role === 'teacher' ? [] : request.preferredSlots;
+  // A teacher's card lists the preferred times as buttons, and a proposal takes their place.
+  const preferred =
+    role === 'teacher' || proposal ? [] : request.preferredSlots;
   const times = status === 'requested' ? preferred : [at];
   const tone = (
     {
@@ -30,7 +31,10 @@ export function useRequestWords(request: SessionRequest) {
     title: t(`mentoring.named.${type}`, { subject }),
     detail: compact([
       ...times.map(time =>
-        dotted(dateAndTime(time, timezone), request.teacherName),
+        dotted(
+          dateAndTime(time, timezone),
+          request.teacherId !== memberId && request.teacherName,
+        ),
       ),
       proposal &&
         t('mentoring.proposedInstead', {

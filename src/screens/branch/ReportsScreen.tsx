@@ -3,7 +3,6 @@ import { addMonths, monthOf } from '../../../domain/common/calendar';
 import {
   Page,
   PillButton,
-  Stack,
   Stepper,
   TextCard,
   TitleBar,
@@ -31,19 +30,20 @@ export function ReportsScreen() {
         onStep={steps => setMonth(addMonths(month, steps))}
       />
       {kinds.map(kind => (
-        <Stack key={kind} gap="sm">
-          <TextCard
-            title={t(`reports.${kind}.title`)}
-            text={t(`reports.${kind}.text`)}
-          />
+        <TextCard
+          key={kind}
+          title={t(`reports.${kind}.title`)}
+          text={t(`reports.${kind}.text`)}
+        >
           <PillButton
+            compact
             kind="outlined"
             icon="file-spreadsheet"
             label={t(`reports.${kind}.save`)}
             busy={reports[kind].busy}
             onPress={() => reports[kind].run(month)}
           />
-        </Stack>
+        </TextCard>
       ))}
     </Page>
   );

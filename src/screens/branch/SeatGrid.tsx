@@ -17,6 +17,8 @@ import { SEAT_COLUMNS, SeatTile } from './SeatTile';
 
 interface SeatGridProps extends Omit<PageFrameProps, 'children'> {
   top?: ReactNode;
+  /** A way to add seats, shown while there are none. */
+  whenEmpty?: ReactNode;
   /** Narrows the seats that show. */
   only?(seat: SeatPlace): boolean;
   onPress(label: string, student: Student | undefined): void;
@@ -25,6 +27,7 @@ interface SeatGridProps extends Omit<PageFrameProps, 'children'> {
 export function SeatGrid({
   only = () => true,
   onPress,
+  whenEmpty,
   ...page
 }: SeatGridProps) {
   const { t } = useWords();
@@ -45,7 +48,9 @@ export function SeatGrid({
             icon="armchair"
             title={t('seats.empty')}
             hint={t('seats.emptyHint')}
-          />
+          >
+            {whenEmpty}
+          </EmptyState>
         )
       }
       renderItem={({ item: { label, student } }) => (

@@ -20,7 +20,7 @@ export function HomeScreen() {
   useStudentDays(weekRange(useToday()));
   return (
     <StatusPage Header={TabHeader}>
-      <Row wrap>
+      <Row>
         <ShortcutTile
           icon="megaphone"
           label={t('announcements.title')}

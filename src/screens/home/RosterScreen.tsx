@@ -108,6 +108,9 @@ export function RosterScreen() {
       {...page}
       only={({ student, label }) => view.shows(student, label)}
       onPress={openSeat}
+      whenEmpty={
+        <LinkButton label={t('seats.add')} onPress={() => navigate('Seats')} />
+      }
     />
   ) : (
     <ListPage

@@ -6,7 +6,7 @@ import {
   monthOf,
   type IsoDate,
 } from '../../../domain/common/calendar';
-import { mainDish } from '../../../domain/meals/model';
+import { mainDish, sideDishes } from '../../../domain/meals/model';
 import {
   DayCard,
   DayTile,
@@ -81,7 +81,7 @@ export function KitchenScreen() {
                   key={menu.id}
                   date={menu.date}
                   title={mainDish(menu.items)}
-                  detail={menu.items}
+                  detail={sideDishes(menu.items)}
                   tag={{
                     label: t('meals.count', {
                       count: kitchen.ordersOn(menu.date, 'paid').length,

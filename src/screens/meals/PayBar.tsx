@@ -4,8 +4,8 @@ import { priceGroups, totalPrice } from '../../../domain/meals/model';
 import { Card, PillButton, Row, Stack, Text } from '../../components';
 import { useBranch, useOffline, useStudent } from '../../hooks';
 import { useWords } from '../../i18n';
-import { space, useColors } from '../../themes';
-import { givenName } from '../../utils';
+import { useColors } from '../../themes';
+import { dotted, givenName } from '../../utils';
 
 interface PayBarProps extends Pick<CallInput<'orderMeals'>, 'meals'> {
   busy: boolean;
@@ -18,19 +18,16 @@ export function PayBar({ meals, busy, onPay }: PayBarProps) {
   const { currency } = useBranch();
   const student = useStudent();
   const offline = useOffline();
+  const terms = priceGroups(meals).map(({ count, price }) =>
+    [count, '×', money(price, currency)].join('\u00A0'),
+  );
   return (
     <Card style={{ backgroundColor: raised }}>
       <Row>
         <Stack fill accessible aria-live="polite">
-          <Row wrap style={styles.terms}>
-            {priceGroups(meals).map(({ count, price }, index) => (
-              <Text
-                key={price}
-                size="small"
-                tone="muted"
-              >{`${index ? '+' : `${givenName(student.name)} ·`} ${count} × ${money(price, currency)}`}</Text>
-            ))}
-          </Row>
+          <Text size="small" tone="muted">
+            {dotted(givenName(student.name), terms.join(' + '))}
+          </Text>
           <Text size="title" weight="bold">
             {money(totalPrice(meals), currency)}
           </Text>
@@ -54,6 +51,5 @@ export function PayBar({ meals, busy, onPay }: PayBarProps) {
 }
 
 const styles = StyleSheet.create({
-  terms: { rowGap: 0, columnGap: space.xs },
   button: { minWidth: 96 },
 });

@@ -9,6 +9,7 @@ import {
   PersonRow,
   PillButton,
   SearchField,
+  SideScroll,
   TitleBar,
 } from '../../components';
 import type { MemberGroup } from '../../hooks';
@@ -55,15 +56,17 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
               value={search}
               onChange={setSearch}
             />
-            <Chips
-              label={t('members.title')}
-              options={MEMBER_GROUPS.map(value => ({
-                value,
-                label: t(`members.groups.${value}`),
-              }))}
-              value={group}
-              onChange={next => setGroup(next)}
-            />
+            <SideScroll>
+              <Chips
+                label={t('members.title')}
+                options={MEMBER_GROUPS.map(value => ({
+                  value,
+                  label: t(`members.groups.${value}`),
+                }))}
+                value={group}
+                onChange={next => setGroup(next)}
+              />
+            </SideScroll>
           </>
         }
         footer={
