@@ -1,5 +1,6 @@
-import { intersection, partition, pick, sumBy } from 'es-toolkit';
+import { intersection, pick, sumBy, unionBy } from 'es-toolkit';
 import { MINUTE, type IsoDate } from '../common/calendar';
+import type { Refund } from './model';
 import {
   totalPrice,
   type Cancellation,
@@ -18,7 +19,7 @@ export type OrderChange =
   | { kind: 'checkoutClosed'; chargedAmount: number | null }
   | { kind: 'abandoned' }
   | { kind: 'mealsCancelled'; dates: IsoDate[]; cancellation: Cancellation }
-  | { kind: 'refunded'; refundId: string };
+  | { kind: 'refunded'; refundId: string; amount: number };
 
 const unlessEnded = ({ status }: MealOrder, next: OrderStatus) =>
   status === 'pending' ? next : status;
@@ -35,10 +36,11 @@ function afterWebhook(
   now: number,
 ): Partial<MealOrder> {
   if (type === 'refunded') {
-    const refund = { id: refundId ?? id, amount, refundedAt: now };
-    return order.refunds.some(known => known.id === refund.id)
-      ? effectOf(order, { kind: type, refundId: refund.id }, now)
-      : { refunds: [...order.refunds, refund] };
+    return effectOf(
+      order,
+      { kind: type, refundId: refundId ?? id, amount },
+      now,
+    );
   }
   if (type !== 'paid') {
     return lapsing(order, type, now);
@@ -107,20 +109,41 @@ function effectOf(
             ),
           };
     }
-    case 'refunded':
+    case 'refunded': {
+      const made = {
+        id: change.refundId,
+        amount: change.amount,
+        refundedAt: now,
+      };
       return {
-        refunds: order.refunds.map(refund =>
-          refund.id === change.refundId
+        refunds: unionBy(order.refunds, [made], ({ id }) => id).map(refund =>
+          refund.id === made.id
             ? { ...refund, refundedAt: refund.refundedAt ?? now }
             : refund,
         ),
       };
+    }
   }
 }
 
 export const needsClosing = (order: MealOrder, now: number) =>
   order.checkout !== 'over' &&
   (order.status !== 'pending' || now >= order.expiresAt);
+
+const totalOf = (refunds: Refund[]) => sumBy(refunds, ({ amount }) => amount);
+const isMade = ({ refundedAt }: Refund) => refundedAt !== null;
+
+/** The refunds that return what is due. One made in the vendor's console takes the place of those still owed. */
+function refundsCovering(due: number, { id, refunds }: MealOrder): Refund[] {
+  const made = refunds.filter(isMade);
+  const standing = totalOf(refunds) > due ? made : refunds;
+  const amount = due - totalOf(standing);
+  // The list shrinks only when more has been returned, so no id comes twice.
+  const nextId = `${id}-${standing.length + 1}-${totalOf(made)}`;
+  return amount > 0
+    ? [...standing, { id: nextId, amount, refundedAt: null }]
+    : standing;
+}
 
 /** Whatever was charged beyond the meals that are kept is owed back. This is the only source of refunds. */
 function balanced(order: MealOrder, now: number): MealOrder {
@@ -129,32 +152,13 @@ function balanced(order: MealOrder, now: number): MealOrder {
     status === 'pending' || status === 'paid'
       ? order.lines.filter(line => !line.cancelled)
       : [];
-  const excess =
-    chargedAmount -
-    totalPrice(kept) -
-    sumBy(order.refunds, ({ amount }) => amount);
-  const refunds =
-    excess > 0
-      ? [
-          ...order.refunds,
-          {
-            id: `${order.id}-${order.refunds.length + 1}`,
-            amount: excess,
-            refundedAt: null,
-          },
-        ]
-      : order.refunds;
-  const [made, owed] = partition(
-    refunds,
-    ({ refundedAt }) => refundedAt !== null,
-  );
-  const refundedAmount = sumBy(made, ({ amount }) => amount);
+  const refunds = refundsCovering(chargedAmount - totalPrice(kept), order);
+  const refundedAmount = totalOf(refunds.filter(isMade));
   const allReturned = chargedAmount > 0 && refundedAmount >= chargedAmount;
-  const unfinished =
-    order.checkout !== 'over' || (owed.length > 0 && !allReturned);
+  const unfinished = order.checkout !== 'over' || !refunds.every(isMade);
   return {
     ...order,
-    refunds: allReturned ? made : refunds,
+    refunds,
     refundedAmount,
     heldDates: allReturned ? [] : kept.map(({ date }) => date),
     status: allReturned ? 'refunded' : status,

@@ -266,6 +266,31 @@ test('withdrawing a menu refunds it, cancels pending orders for it, and tells th
   ]);
 });
 
+test.each([
+  [1, 20000],
+  [2, 15000],
+  [5, 0],
+])(
+  "with %i meals owed, 5,000 refunded in the vendor's console counts toward them",
+  async (count, held) => {
+    const orderId = await bank.buy(parent, student, DATES);
+    desk.outages.add('/gateway');
+    await branch.call(parent, 'cancelOwnMeals', {
+      orderId,
+      dates: DATES.slice(0, count),
+    });
+    desk.gateway.refund({ orderId, refundId: 'by-hand', amount: 5000 });
+    await bank.deliver({ ...bank.webhooks.pop(), refundId: null });
+    desk.outages.clear();
+    await jobAt('10:05');
+    expect(bank.moneyHeld()).toBe(held);
+    expect(await order(orderId)).toMatchObject({
+      refundedAmount: 25000 - held,
+      dueAt: null,
+    });
+  },
+);
+
 test('once things settle, the gateway holds exactly the price of the meals still ordered', async () => {
   let ids;
   const nth = (items, number) => items[number % items.length];
@@ -296,11 +321,13 @@ test('once things settle, the gateway holds exactly the price of the meals still
         ),
       ),
     abandon: number =>
+      ids.length &&
       branch.call(parent, 'abandonOrder', { orderId: nth(ids, number) }),
     cancel: number =>
+      ids.length &&
       branch.call(parent, 'cancelOwnMeals', {
         orderId: ids[0],
-        date: nth(DATES, number),
+        dates: [nth(DATES, number)],
       }),
     withdraw: number =>
       branch
@@ -337,7 +364,9 @@ test('once things settle, the gateway holds exactly the price of the meals still
         desk.gateway.payments.clear();
         await deleteAll(collection('mealOrders'));
         for (const [step, number] of steps) {
-          await verdictOf(Promise.resolve(STEPS[step](number)));
+          expect(
+            await verdictOf(Promise.resolve(STEPS[step](number))),
+          ).not.toBe('invalid');
         }
         desk.outages.clear();
         await STEPS.wait(2);
@@ -350,12 +379,21 @@ test('once things settle, the gateway holds exactly the price of the meals still
           5000 * uniqBy(eaten, line => line.date).length,
         );
         expect(orders.filter(({ dueAt }) => dueAt !== null)).toEqual([]);
-        orders.forEach(({ status }) => seen.add(status));
+        for (const { status, lines } of orders) {
+          seen.add(status);
+          lines.forEach(({ cancelled }) => seen.add(cancelled?.cause));
+        }
       },
     ),
     { seed: 308, numRuns: 40 },
   );
   expect([...seen].sort()).toEqual(
-    expect.arrayContaining(['cancelled', 'paid', 'refunded']),
+    expect.arrayContaining([
+      'cancelled',
+      'paid',
+      'refunded',
+      'family',
+      'withdrawn',
+    ]),
   );
 });

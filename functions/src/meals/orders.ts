@@ -55,7 +55,7 @@ export async function followUp(order: MealOrder, { now, providers }: Context) {
       await askGateway(providers, gateway =>
         gateway.refund({ orderId, refundId, amount }),
       );
-      await changeOrder(orderId, { kind: 'refunded', refundId }, now);
+      await changeOrder(orderId, { kind: 'refunded', refundId, amount }, now);
     } catch (error) {
       logFailure('Refunding', error, refundId);
     }

@@ -17,7 +17,7 @@ export interface PaymentGateway {
     rawBody: Buffer,
     headers: IncomingHttpHeaders,
   ): Promise<GatewayEvent | null>;
-  /** Both are 0 for an order that it does not know. */
+  /** Both are 0 for an order that it does not know. The contract test checks refunds by `refundedAmount`. */
   lookUp(
     orderId: string,
   ): Promise<{ chargedAmount: number; refundedAmount: number }>;
