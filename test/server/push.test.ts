@@ -51,6 +51,26 @@ test('only publishing pushes, to the members of the branch who want it', async (
   expect(desk.push.sent.map(({ body }) => body)).not.toContain('Edited');
 });
 
+test.each(['before', 'after'])(
+  'an exit at 22:04, %s the closing job, is told with its own time',
+  async when => {
+    await desk.register(parent);
+    branch.now = seoul('08:50');
+    await branch.tap(student, 'in 08:50');
+    branch.now = seoul('22:04');
+    const steps = [
+      () => branch.tap(student, 'out 22:04'),
+      () => closeDays(branch.context()),
+    ];
+    for (const step of when === 'before' ? steps : steps.reverse()) {
+      await triggering('students', branch, step);
+    }
+    expect(desk.shownTo(parent)).toEqual([
+      'Minjun Kim: Left Riverside branch at 22:04',
+    ]);
+  },
+);
+
 test("a parent hears of fresh arrivals and exits, in their phone's language", async () => {
   await Promise.all([desk.register(parent, 'ko'), desk.register(student)]);
   for (const [now, taps] of [
