@@ -1,3 +1,4 @@
+export * from './links';
 export * from './names';
 export * from './storage';
 export * from './text';

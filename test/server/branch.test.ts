@@ -1,5 +1,6 @@
 import { keyBy, mapValues, sortBy } from 'es-toolkit';
 import { getAuth } from 'firebase-admin/auth';
+import { createBranch } from '../../functions/src/branch/create-branch';
 import { finishChores } from '../../functions/src/chores';
 import { openBranch, stored, storedWhere } from '../support/branch';
 import {
@@ -302,4 +303,15 @@ describe('seats, badges and terminals', () => {
     await manage('switchTerminal', { ...branch, enabled: false });
     expect(await status()).toBe(401);
   });
+});
+
+test('a branch that no manager has joined takes no transfer', async () => {
+  const { branchId } = await createBranch(
+    { ...USUAL_HOURS, name: 'Empty', manager: 'Nobody' },
+    branch.now,
+  );
+  expect([
+    await manage('listBranches'),
+    await verdictOf(manage('transferStudent', { ...student, branchId })),
+  ]).toEqual([[], 'invalid']);
 });

@@ -1,10 +1,8 @@
-import { tokenize } from 'linkifyjs';
 import { Linking, StyleSheet } from 'react-native';
 import { useWords } from '../../i18n';
+import { splitAtLinks } from '../../utils';
 import { showToast } from '../states/Toasts';
 import { Text, type TextProps } from './Text';
-
-const WEB_ADDRESS = /^(https?:\/\/|www\.)/i;
 
 /** A member's text. Each web address in it opens in the browser, and shows just as it was typed. */
 export function LinkedText({
@@ -18,19 +16,19 @@ export function LinkedText({
     );
   return (
     <Text tone={tone} selectable>
-      {tokenize(children).map((part, index) =>
-        part.t === 'url' && WEB_ADDRESS.test(part.v) ? (
+      {splitAtLinks(children).map(({ text, href }, index) =>
+        href ? (
           <Text
             key={index}
             role="link"
             tone={tone ?? 'accent'}
-            onPress={() => open(part.toHref('https'))}
+            onPress={() => open(href)}
             style={styles.link}
           >
-            {part.v}
+            {text}
           </Text>
         ) : (
-          part.v
+          text
         ),
       )}
     </Text>

@@ -37,7 +37,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   const people = useMemberGroup(group, search);
 
   function open(member: User) {
-    if (member.role === 'student' && member.active) {
+    if (member.role === 'student') {
       return navigation.navigate('StudentRecord', { studentId: member.id });
     }
     setChosen(member);
@@ -106,7 +106,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
                   : null
               }
               onPress={
-                manager || (item.active && item.role === 'student')
+                manager || item.role === 'student'
                   ? () => open(item)
                   : undefined
               }

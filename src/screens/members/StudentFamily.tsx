@@ -28,7 +28,7 @@ export function StudentFamily() {
   const { navigate } = useNavigation();
   const confirm = useConfirm();
   const { manager } = useMember();
-  const { id: studentId, name } = useStudent();
+  const { id: studentId, name, active } = useStudent();
   const unlinking = useCall('unlinkParent', () => invitations.retry());
   const [links, account, invitations] = [
     useLinks(),
@@ -67,13 +67,15 @@ export function StudentFamily() {
               )}
             </PersonRow>
           ))}
-          <MenuRow
-            icon="user-plus"
-            label={t('members.inviteParent')}
-            onPress={() =>
-              navigate('Invite', { student: { id: studentId, name } })
-            }
-          />
+          {active && (
+            <MenuRow
+              icon="user-plus"
+              label={t('members.inviteParent')}
+              onPress={() =>
+                navigate('Invite', { student: { id: studentId, name } })
+              }
+            />
+          )}
           {newcomers.length > 0 && (
             <SectionTitle>{t('members.groups.newcomers')}</SectionTitle>
           )}

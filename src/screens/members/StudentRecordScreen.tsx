@@ -89,7 +89,7 @@ function StudentRecord({ student }: { student: Student }) {
             ),
         )}
       </Card>
-      {active && <StudentFamily />}
+      <StudentFamily />
       <Divider />
       <Stack>
         <MenuRow
