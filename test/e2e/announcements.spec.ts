@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { writeAnnouncement } from '../../dev/functions/owners-writes';
 import { stored } from '../support/branch';
-import { expect, test } from './fixtures';
+import { expect, reachable, test } from './fixtures';
 
 test('check 6: publishing pushes to a parent, and a tap opens the announcement', async ({
   branch,
@@ -26,6 +26,7 @@ test('check 6: publishing pushes to a parent, and a tap opens the announcement',
     buffer: Buffer.from('timetable'),
   });
   await teacher.shows('timetable.hwp');
+  await reachable(parent);
   await teacher.press('Publish');
   await app.press('Riverside branch Open until 01:00 <b>');
   await app.shows('During exam week.');

@@ -5,7 +5,7 @@ import { postEvents } from '../support/client';
 import { runBranchCreate } from '../support/operator';
 import { rosterOf, sheetsIn, xlsxOf } from '../support/spreadsheets';
 import { noonZone } from '../support/times';
-import { expect, test } from './fixtures';
+import { expect, reachable, test } from './fixtures';
 
 async function openFromMore(app, name) {
   await app.press(/^More/);
@@ -85,6 +85,7 @@ test('closing a date shows its session first, then cancels it and tells the stud
     await phone(student),
     await openFromMore(await phone(branch.manager), 'Branch settings'),
   ];
+  await reachable(student);
   await manager.press('Next month');
   await manager.press(/ 10 /, 'checkbox');
   await manager.press('Save');
@@ -142,6 +143,7 @@ test('a manager resends a code, removes the student and erases them; the parent 
   await parent.shows(/is no longer enrolled/);
   await parent.press('Stats');
   await parent.shows('90 min');
+  await expect(manager.button('Unlink Hana Lee')).toBeVisible();
   await manager.press('Erase records');
   await manager.confirm('Erase records');
   await manager.shows('This no longer exists.');

@@ -1,7 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 import { HOST, PROJECT_ID } from '../../dev/addresses';
 import { connectAdmin } from '../../dev/functions/in-process';
-import { openBranch } from '../support/branch';
+import { openBranch, stored } from '../support/branch';
 import { asPhone, PHONE } from '../support/chromium';
 import { missingIndexes } from '../support/indexes';
 import { noonZone } from '../support/times';
@@ -13,6 +13,12 @@ const EXPECTED =
   /Failed to load resource|Could not reach Cloud Firestore backend/;
 
 export { expect };
+
+/** Waits until a push would reach the member's phone. */
+export const reachable = ({ id }) =>
+  expect
+    .poll(() => stored('pushRoutes', id), { timeout: 60_000 })
+    .toBeDefined();
 
 export const test = base.extend({
   branch: async ({}, provide) =>

@@ -46,6 +46,8 @@ test("study time ticks in the room, in the branch's time, and a new day starts e
   await app.shows('In room', '2 h 00 min', '08:50', '10:20', '11:00');
   await app.clock.setFixedTime(branch.at('11:31'));
   await app.shows('2 h 01 min');
+  await app.setVisible(false);
   await app.clock.setFixedTime(branch.at('23:59') + 120_000);
+  await app.setVisible(true);
   await app.shows('Not arrived today', '0 min');
 });

@@ -8,7 +8,7 @@ import {
 import { menuIdOf } from '../../domain/meals/model';
 import { stored, storedWhere } from '../support/branch';
 import { asPhone } from '../support/chromium';
-import { expect, test } from './fixtures';
+import { expect, reachable, test } from './fixtures';
 
 const nextMonth = branch =>
   datesIn(monthRange(addMonths(monthOf(branch.today()), 1)));
@@ -28,7 +28,7 @@ async function withSelection(branch, phone) {
     sortBy(await storedWhere('mealOrders', 'studentId', student.id), [
       'createdAt',
     ]).map(({ status }) => status);
-  return { app, statuses };
+  return { app, student, statuses };
 }
 
 async function paymentWindow(app, button = 'Pay') {
@@ -49,7 +49,8 @@ test('check 8: five meals at 5,000 are paid in the window, and a push arrives', 
   branch,
   phone,
 }) => {
-  const { app, statuses } = await withSelection(branch, phone);
+  const { app, student, statuses } = await withSelection(branch, phone);
+  await reachable(student);
   await app.shows('Minjun · 5 × ₩5,000', '₩25,000');
   const popup = await paymentWindow(app);
   await expect(popup.text('₩25,000')).toBeVisible();

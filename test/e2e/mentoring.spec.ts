@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures';
+import { expect, reachable, test } from './fixtures';
 
 async function openMentoring(app) {
   await app.press(/^More/);
@@ -46,6 +46,7 @@ test("a teacher sees a clash and proposes another time; once accepted, it shows 
     await openMentoring(await phone(member)),
     await phone(student),
   ];
+  await reachable(student);
   await teacher.shows('You are busy', /Sua Yoon/);
   await teacher.press('Propose a time');
   await teacher.enter({ Time: '19:30' });

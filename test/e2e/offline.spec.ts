@@ -47,14 +47,23 @@ test('on a network that hangs, the cached Home waits for nothing', async ({
   await expect(app.text(BANNER)).toBeVisible({ timeout: 8000 });
 });
 
-test("the next member on a phone sees nothing of the last one's", async ({
+test('the next member on a phone sees nothing of a fetch that the last one left under way', async ({
   branch,
   phone,
 }) => {
   const { app } = await cachedPhone(branch, phone);
+  const next = await branch.student({ name: 'Sua Yoon' });
+  let held = [];
+  await app.route(/\/Listen\//, route =>
+    held ? held.push(route) : route.continue(),
+  );
   await app.press('Stats');
+  await expect.poll(() => held.length).toBeGreaterThan(0);
   await app.signOut();
-  await app.signIn(await branch.student({ name: 'Sua Yoon' }));
+  await app.signIn(next);
+  const late = held;
+  held = null;
+  await Promise.all(late.map(route => route.continue()));
   await app.shows('Sua Yoon', 'Not arrived today');
   await expect.poll(app.saved).toContain('hasAttended');
   expect(await app.saved()).not.toContain('Minjun');

@@ -60,7 +60,7 @@ test('Home, Stats and the roster agree on an open session', async ({
   await app.shows('90 min');
 });
 
-test("a phone in Los Angeles shows Seoul's week and times", async ({
+test("on a Sunday, a phone in Los Angeles shows Seoul's week and times", async ({
   phone,
 }) => {
   const branch = await openBranch();
@@ -69,9 +69,10 @@ test("a phone in Los Angeles shows Seoul's week and times", async ({
   await branch.tap(student, 'in 08:50, out 12:05, in 12:55, out 18:00', sunday);
   await branch.tap(student, 'in 08:50, in 13:00, out 18:00', from);
   const app = await phone(student, { timezoneId: 'America/Los_Angeles' });
+  await app.clock.setFixedTime(branch.at('23:00', sunday));
+  await app.shows('Out');
   await app.press('Stats');
   await app.press('Week', 'radio');
-  await app.press('Previous week');
   await app.shows('17 h 30 min', '95%', 'No exit recorded');
   await app.press(/Out 12:05–12:55/);
   await app.shows('500 min', '91%', '08:50–12:05');

@@ -98,6 +98,18 @@ export function asPhone(page) {
       await page.unroute(isBackend);
       await setOnline(true);
     },
+    /** Brings the app to the foreground, or sends it to the background. */
+    setVisible: visible =>
+      page.evaluate(
+        state => {
+          Object.defineProperty(document, 'visibilityState', {
+            value: state,
+            configurable: true,
+          });
+          document.dispatchEvent(new Event('visibilitychange'));
+        },
+        visible ? 'visible' : 'hidden',
+      ),
     /** Has the app end its listeners. The emulator would go on serving those of a page that just closes. */
     async hangUp() {
       const ended = page.waitForRequest(/TYPE=terminate/, { timeout: 1000 });
