@@ -11,6 +11,7 @@ export const digestOf = (day: DailyStat) => ({
     'attendance',
     'studyMinutes',
   ]),
+  arrivedAt: day.sessions[0]?.inAt ?? null,
   openSince: day.sessions.find(({ status }) => status === 'open')?.inAt ?? null,
   closesAt: day.frame.closesAt,
   noExit: day.doubts.some(({ kind }) => kind === 'noExit'),
@@ -57,8 +58,8 @@ export function lateOrAbsent(days: DayDigest[]) {
     return {
       id,
       name: missed[0]!.studentName,
-      late: late.map(day => day.date),
-      absent: absent.map(day => day.date),
+      late,
+      absent,
     };
   });
   return sortBy(students, [

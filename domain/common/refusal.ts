@@ -31,6 +31,7 @@ export const REFUSALS = {
   notEnrolledThen: 'failed-precondition',
   overLimit: 'failed-precondition',
   cannotChat: 'permission-denied',
+  childNotJoined: 'failed-precondition',
   fileType: 'invalid-argument',
   fileEmpty: 'invalid-argument',
   fileTooLarge: 'invalid-argument',

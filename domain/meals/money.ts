@@ -39,4 +39,11 @@ export const typedPrice = (currency: string) =>
         ? Number(whole.replaceAll(',', '') + fraction.padEnd(decimals, '0'))
         : 0;
     })
-    .refine(amount => price.safeParse(amount).success, problem('price'));
+    .refine(amount => price.safeParse(amount).success, {
+      params: {
+        ...problem('price').params,
+        example: decimalsOf(currency)
+          ? (5.5).toFixed(decimalsOf(currency))
+          : '5,000',
+      },
+    });

@@ -89,6 +89,24 @@ test('check 9: cancelling in the window cancels the order, and paying again work
   await expect.poll(statuses).toEqual(['cancelled', 'failed', 'paid']);
 });
 
+test('two presses of Pay in one instant send one order', async ({
+  branch,
+  phone,
+}) => {
+  const { app } = await withSelection(branch, phone);
+  let orders = 0;
+  app.on(
+    'request',
+    request =>
+      (orders += Number(
+        request.method() === 'POST' && request.url().endsWith('/orderMeals'),
+      )),
+  );
+  await app.button('Pay').evaluate(pay => [pay.click(), pay.click()]);
+  await app.shows('Checking payment');
+  expect(orders).toBe(1);
+});
+
 test('check 10: a date past its deadline is greyed and cannot be selected', async ({
   branch,
   phone,

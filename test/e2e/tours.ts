@@ -7,7 +7,7 @@ import { LONG } from './scenes';
 export const LEAVING = {
   '<': 'common.back',
   x: 'common.close',
-  discard: 'common.discard',
+  discard: 'leaving.typing.action',
 };
 
 const ROSTER = `Name,Badge,Seat,Parent phone,School

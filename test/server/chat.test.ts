@@ -37,11 +37,14 @@ const markRead = (roomId, { id: userId }, upToAt) =>
 
 test('rooms join only those who may talk, and a pair has one', async () => {
   const [stranger, other] = [await branch.student(), await openBranch()];
+  const sibling = await branch.enroll();
+  await branch.link(parent, sibling);
   for (const [member, otherId, verdict] of [
     [parent, student.id, 'allowed'],
     [student, teacher.id, 'allowed'],
     [teacher, branch.manager.id, 'allowed'],
     [parent, deskOf(branch.id), 'allowed'],
+    [parent, sibling.id, 'childNotJoined'],
     [parent, stranger.id, 'cannotChat'],
     [student, stranger.id, 'cannotChat'],
     [student, student.id, 'cannotChat'],

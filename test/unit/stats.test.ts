@@ -102,8 +102,8 @@ test("the branch's figures count an open session, and name who was late or absen
     noExit: false,
   });
   expect(lateOrAbsent(days)).toMatchObject([
-    { name: 'C', absent: [MONDAY] },
-    { name: 'B', late: [MONDAY] },
+    { name: 'C', absent: [{ date: MONDAY, arrivedAt: null }] },
+    { name: 'B', late: [{ date: MONDAY }] },
   ]);
 });
 

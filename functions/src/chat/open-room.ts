@@ -10,7 +10,10 @@ export const openRoom: Handler<'openRoom'> = async (
 ) => {
   const memberIds = [caller.id, otherId].sort();
   const { open, sides } = await readSides(memberIds);
-  refuseUnless(open, 'cannotChat');
+  // All that keeps a parent from their own child is that the child has no sign-in.
+  const isOwnChild =
+    caller.role === 'parent' && caller.studentIds.includes(otherId);
+  refuseUnless(open, isOwnChild ? 'childNotJoined' : 'cannotChat');
   const ref = doc('chatRooms', roomIdOf(memberIds));
   await transact(async tx => {
     if (!(await read(ref, tx))) {

@@ -21,10 +21,11 @@ interface SubmitButtonProps extends Pick<
 /** A form's button, under whatever went wrong that is no single field's fault. */
 export function SubmitButton({ form, ...button }: SubmitButtonProps) {
   const tellSheet = useContext(UnsavedContext);
+  const stage = form.busy ? 'saving' : 'typing';
   useEffect(() => {
-    tellSheet(form.unsaved);
-    return () => tellSheet(false);
-  }, [tellSheet, form.unsaved]);
+    tellSheet(form.unsaved ? stage : null);
+    return () => tellSheet(null);
+  }, [tellSheet, form.unsaved, stage]);
   return (
     <Stack gap="sm">
       {form.failure ? <Notice tone="danger" text={form.failure} /> : null}

@@ -14,9 +14,11 @@ export interface Question {
   onConfirm(): void;
 }
 
-const ConfirmContext = createContext<(question: Question) => void>(() => {});
+const ConfirmContext = createContext<(question: Question | null) => void>(
+  () => {},
+);
 
-/** Gives a function that asks before something is done. */
+/** Gives a function that asks before something is done. Null takes the question back. */
 export const useConfirm = () => useContext(ConfirmContext);
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {

@@ -20,8 +20,10 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+type Unsaved = 'typing' | 'saving' | null;
+
 /** A form in a sheet tells it whether closing would lose typing. */
-export const UnsavedContext = createContext<(unsaved: boolean) => void>(
+export const UnsavedContext = createContext<(unsaved: Unsaved) => void>(
   () => {},
 );
 
@@ -35,7 +37,7 @@ export function Sheet({
   const { t } = useWords();
   const { scrim, page, line } = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  const [unsaved, setUnsaved] = useState(false);
+  const [unsaved, setUnsaved] = useState<Unsaved>(null);
   // The question is part of the sheet, because iOS shows no second modal over it.
   const [asking, setAsking] = useState(false);
   const close = () => (unsaved ? setAsking(true) : onClose());
@@ -78,9 +80,9 @@ export function Sheet({
             </Text>
             <IconButton icon="x" label={t('common.close')} onPress={close} />
           </Row>
-          {asking && (
+          {asking && unsaved && (
             <View style={[styles.content, styles.question]}>
-              <Notice tone="warning" text={t('common.discardTitle')} />
+              <Notice tone="warning" text={t(`leaving.${unsaved}.title`)} />
               <Row>
                 <PillButton
                   compact
@@ -91,7 +93,7 @@ export function Sheet({
                 <PillButton
                   compact
                   kind="danger"
-                  label={t('common.discard')}
+                  label={t(`leaving.${unsaved}.action`)}
                   onPress={onClose}
                 />
               </Row>

@@ -54,15 +54,15 @@ export function useAnnouncementForm(
         member,
         existing !== undefined,
       );
-      onDone();
     },
+    onDone,
   );
 
   return {
     ...form,
     unsaved:
       form.unsaved ||
-      (form.editing && !isEqual(files, existing?.attachments ?? [])),
+      (!form.saved && !isEqual(files, existing?.attachments ?? [])),
     files,
     upload,
     attach: (file: LocalFile) => setFiles(all => [...all, file]),

@@ -26,18 +26,22 @@ export function useSettingsForm(onSaved: () => void) {
     closedDates: branch.closedDates.filter(date => date >= today),
   };
   const edited = useEdits(initial);
-  const form = useSubmitForm(branchSettings, initial, async typed => {
-    const settings = edited(typed);
-    const losses = await call('previewSettings', settings);
-    if (losses.meals.length + losses.sessions.length > 0) {
-      const goAhead = await new Promise<boolean>(answer =>
-        setPending({ losses, answer }),
-      );
-      setPending(null);
-      refuseUnless(goAhead, 'notConfirmed');
-    }
-    await call('saveSettings', settings);
-    onSaved();
-  });
+  const form = useSubmitForm(
+    branchSettings,
+    initial,
+    async typed => {
+      const settings = edited(typed);
+      const losses = await call('previewSettings', settings);
+      if (losses.meals.length + losses.sessions.length > 0) {
+        const goAhead = await new Promise<boolean>(answer =>
+          setPending({ losses, answer }),
+        );
+        setPending(null);
+        refuseUnless(goAhead, 'notConfirmed');
+      }
+      await call('saveSettings', settings);
+    },
+    onSaved,
+  );
   return { ...form, busy: form.busy && !pending, pending };
 }

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
+import { useRef } from 'react';
 import type { CallInput, CallName, CallOutput } from '../../../domain/calls';
 import { showToast } from '../../components';
 import { useWords } from '../../i18n';
@@ -22,7 +24,24 @@ export function useAction<Output, Input = void>(
   };
 }
 
-export const useCall = <N extends CallName>(
+/** A callable that a button runs. A second press before the button shows as busy sends nothing. */
+export function useCall<N extends CallName>(
   name: N,
   onDone?: (output: CallOutput<N>, input: CallInput<N>) => void,
-) => useAction((input: CallInput<N>) => call(name, input), onDone);
+) {
+  const sent = useRef<CallInput<N>>(null);
+  const action = useAction(
+    (input: CallInput<N>) =>
+      call(name, input).finally(() => (sent.current = null)),
+    onDone,
+  );
+  return {
+    ...action,
+    run(input: CallInput<N>) {
+      if (!isEqual(input, sent.current)) {
+        sent.current = input;
+        action.run(input);
+      }
+    },
+  };
+}

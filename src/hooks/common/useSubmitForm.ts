@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -19,6 +20,7 @@ import {
 } from '../../../domain/calls';
 import type { Problem } from '../../../domain/common/fields';
 import { Refusal } from '../../../domain/common/refusal';
+import { showToast } from '../../components';
 import { useWords } from '../../i18n';
 import { call } from '../../services';
 
@@ -32,17 +34,23 @@ function sentenceFor(issue: z.core.$ZodRawIssue, t: TFunction) {
     case 'too_big':
       return t('problems.tooLong', { max: issue.maximum });
     case 'custom':
-      return t(`problems.${issue.params?.problem as Problem}`);
+      return t(`problems.${issue.params?.problem as Problem}`, {
+        replace: { example: String(issue.params?.example) },
+      });
     default:
       return t('errors.invalid');
   }
 }
 
-/** A form checked by a schema. A failed save keeps what was typed, and says why beside the field at fault. */
-export function useSubmitForm<Typed extends FieldValues, Checked>(
+/**
+ * A form checked by a schema. A failed save keeps what was typed, and says why beside the
+ * field at fault. If the member has left by the time of the answer, a toast gives it.
+ */
+export function useSubmitForm<Typed extends FieldValues, Checked, Output>(
   schema: z.ZodType<Checked, Typed>,
   initial: NoInfer<Typed>,
-  save: (input: Checked) => Promise<unknown>,
+  save: (input: Checked) => Promise<Output>,
+  onSaved?: (output: Output, input: Checked) => void,
 ) {
   const { t, failure } = useWords();
   const form = useForm<Typed, unknown, Checked>({
@@ -50,14 +58,37 @@ export function useSubmitForm<Typed extends FieldValues, Checked>(
     resolver: zodResolver(schema, { error: issue => sentenceFor(issue, t) }),
   });
   const values = form.watch();
-  const { errors, isSubmitting, isSubmitted, isSubmitSuccessful, isDirty } =
-    form.formState;
+  const { errors, isSubmitting, isSubmitted, isDirty } = form.formState;
 
-  const editing = !isSubmitting && !isSubmitSuccessful;
+  const hasLeft = useRef(false);
+  useEffect(() => {
+    hasLeft.current = false;
+    return () => {
+      hasLeft.current = true;
+    };
+  }, []);
+
+  // `onSaved` waits for the next render, in which nothing holds the screen open any more.
+  const [saved, setSaved] = useState<[Output, Checked] | null>(null);
+  const finish = useEffectEvent((result: [Output, Checked]) =>
+    onSaved?.(...result),
+  );
+  useEffect(() => {
+    if (saved) {
+      finish(saved);
+    }
+  }, [saved]);
+
   const submit = form.handleSubmit(async input => {
     try {
-      await save(input);
+      setSaved([await save(input), input]);
+      if (hasLeft.current && onSaved) {
+        showToast(t('common.saved'));
+      }
     } catch (error) {
+      if (hasLeft.current) {
+        showToast(t('common.notSaved', { why: failure(error) }), 'error');
+      }
       const field = error instanceof Refusal && error.facts.field;
       form.setError(
         field && typeof get(form.getValues(), field) === 'string'
@@ -82,9 +113,9 @@ export function useSubmitForm<Typed extends FieldValues, Checked>(
     submit: () => !isSubmitting && submit(),
     busy: isSubmitting,
     failure: errors.root?.message,
-    editing,
+    saved: saved !== null,
     /** Holds typing that leaving would lose. */
-    unsaved: isDirty && editing,
+    unsaved: isDirty && saved === null,
   };
 }
 
@@ -92,7 +123,7 @@ export function useSubmitForm<Typed extends FieldValues, Checked>(
 export function useCallForm<N extends CallName>(
   name: N,
   initial: CallInput<N>,
-  onDone: (output: CallOutput<N>, input: CheckedInput<N>) => unknown,
+  onSaved: (output: CallOutput<N>, input: CheckedInput<N>) => void,
 ) {
   const schema = calls[name].input as unknown as z.ZodType<
     CheckedInput<N>,
@@ -101,6 +132,7 @@ export function useCallForm<N extends CallName>(
   return useSubmitForm(
     schema,
     initial as CallInput<N> & FieldValues,
-    async input => onDone(await call(name, input as CallInput<N>), input),
+    input => call(name, input as CallInput<N>),
+    onSaved,
   );
 }

@@ -39,9 +39,7 @@ export function useMenuForm(
         ? clockTimeAt(model.orderDeadline, timezone)
         : '18:00',
     },
-    async menu => {
-      await call('saveMenu', { ...menu, date });
-      onSaved();
-    },
+    menu => call('saveMenu', { ...menu, date }),
+    onSaved,
   );
 }

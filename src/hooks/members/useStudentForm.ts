@@ -14,6 +14,7 @@ export function useStudentForm(
   return useSubmitForm(
     calls.saveStudent.input,
     mapValues(current, value => value ?? ''),
-    typed => call('saveStudent', edited(typed)).then(onSaved),
+    typed => call('saveStudent', edited(typed)),
+    onSaved,
   );
 }

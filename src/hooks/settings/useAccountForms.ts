@@ -10,7 +10,8 @@ export const usePasswordForm = (onDone: () => void) =>
   useSubmitForm(
     calls.replacePassword.input,
     { password: '', newPassword: '' },
-    passwords => replaceOwnPassword(passwords).then(onDone),
+    replaceOwnPassword,
+    onDone,
   );
 
 export function useDeletionForm() {

@@ -29,7 +29,7 @@ export function WriteAnnouncementScreen({
     showToast(t(existing ? 'common.saved' : 'announcements.published'));
     navigation.goBack();
   });
-  useLeaveGuard(form.unsaved);
+  useLeaveGuard(form);
   return (
     <Page
       header={

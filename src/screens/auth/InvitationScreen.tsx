@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { calls } from '../../../domain/calls';
 import {
   Checkbox,
   CodeField,
@@ -10,18 +11,18 @@ import {
   TextField,
   TitleBar,
 } from '../../components';
-import { useCallForm, useSignIn } from '../../hooks';
+import { useSignIn, useSubmitForm } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
 
 export function InvitationScreen({ navigation }: ScreenProps<'Invitation'>) {
   const { t } = useWords();
-  const { signIn } = useSignIn();
+  const { signInByCode } = useSignIn();
   const [stay, setStay] = useState(true);
-  const form = useCallForm(
-    'redeemInvitation',
+  const form = useSubmitForm(
+    calls.redeemInvitation.input,
     { code: '', login: '', password: '' },
-    token => signIn(token, stay),
+    input => signInByCode('redeemInvitation', input, stay),
   );
   return (
     <Page

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { calls } from '../../../domain/calls';
 import {
   CodeField,
   LinkButton,
@@ -9,7 +10,7 @@ import {
   TextField,
   TitleBar,
 } from '../../components';
-import { useCallForm, useSignIn } from '../../hooks';
+import { useCallForm, useSignIn, useSubmitForm } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
 
@@ -25,11 +26,11 @@ function NewPasswordStep({
   stay: boolean;
 }) {
   const { t } = useWords();
-  const { signIn } = useSignIn();
-  const form = useCallForm(
-    'redeemResetCode',
+  const { signInByCode } = useSignIn();
+  const form = useSubmitForm(
+    calls.redeemResetCode.input,
     { login, code: '', newPassword: '' },
-    token => signIn(token, stay),
+    input => signInByCode('redeemResetCode', input, stay),
   );
   return (
     <Page

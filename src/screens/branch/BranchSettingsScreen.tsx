@@ -26,7 +26,7 @@ export function BranchSettingsScreen({
     showToast(t('common.saved'));
     navigation.goBack();
   });
-  useLeaveGuard(form.unsaved);
+  useLeaveGuard(form);
   return (
     <Page
       header={<TitleBar title={t('branch.settings')} />}

@@ -16,7 +16,7 @@ import {
   Text,
 } from '../../components';
 import { useWords } from '../../i18n';
-import { dotted } from '../../utils';
+import { contactText, dotted } from '../../utils';
 
 const TONES = { new: 'accent', enrolled: 'muted', problem: 'danger' } as const;
 
@@ -45,7 +45,7 @@ function PreviewRow({ row, name, entry, verdict }: ImportRow) {
                 ...verdict.invites.map(person =>
                   dotted(
                     t('members.codeFor', { name: person.name }),
-                    person.email ?? person.phone,
+                    contactText(person.email ?? person.phone),
                   ),
                 ),
               ].join('\n')}

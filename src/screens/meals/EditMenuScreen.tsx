@@ -44,7 +44,7 @@ function MenuForm({
     showToast(t('kitchen.saved', { date: date(day) }));
     return goOn.current ? onNext() : navigation.goBack();
   });
-  useLeaveGuard(form.unsaved);
+  useLeaveGuard(form);
   const submit = (next: boolean) => () => {
     goOn.current = next;
     form.submit();

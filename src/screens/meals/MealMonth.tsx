@@ -141,6 +141,9 @@ export function MealMonth({
           ) : (
             <>
               <MonthGrid today={today} month={month} renderDay={renderDay} />
+              {shown && (
+                <MenuCard menu={shown} order={calendar.orderOn(shown.date)} />
+              )}
               {open.length > 0 && (
                 <LinkButton
                   label={t(
@@ -148,9 +151,6 @@ export function MealMonth({
                   )}
                   onPress={() => calendar.select(allSelected ? [] : open)}
                 />
-              )}
-              {shown && (
-                <MenuCard menu={shown} order={calendar.orderOn(shown.date)} />
               )}
             </>
           )

@@ -33,7 +33,7 @@ export function EnrollStudentScreen({
         student: { id: studentId, name, badge },
       }),
   );
-  useLeaveGuard(form.unsaved);
+  useLeaveGuard(form);
   return (
     <Page
       header={<TitleBar title={t('members.enroll')} />}

@@ -18,7 +18,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
     { studentId: student?.id, name: '', email: '', phone: '' },
     (issued, { name }) => navigation.replace('IssuedCode', { name, issued }),
   );
-  useLeaveGuard(form.unsaved);
+  useLeaveGuard(form);
   return (
     <Page
       header={

@@ -22,7 +22,7 @@ import {
 } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
-import { dotted } from '../../utils';
+import { contactText, dotted } from '../../utils';
 import { InvitationRow } from './InvitationRow';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
@@ -98,7 +98,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
               detail={dotted(
                 t(`roles.${item.manager ? 'manager' : item.role}`),
                 item.about,
-                item.phone ?? item.email,
+                contactText(item.phone ?? item.email),
               )}
               tag={
                 item.active && !item.login

@@ -10,7 +10,7 @@ import {
 import { useBranch, useCall, useCallForm, useLeaveGuard } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
-import { dotted } from '../../utils';
+import { contactText, dotted } from '../../utils';
 import { ContactFields } from './ContactFields';
 
 export function NewcomerScreen({ navigation, route }: ScreenProps<'Newcomer'>) {
@@ -31,11 +31,11 @@ export function NewcomerScreen({ navigation, route }: ScreenProps<'Newcomer'>) {
     navigation.replace('IssuedCode', { name, issued });
   const form = useCallForm(
     'resendInvitation',
-    { memberId, email: email ?? '', phone: phone ?? '' },
+    { memberId, email: email ?? '', phone: contactText(phone) ?? '' },
     show,
   );
   const cancel = useCall('cancelInvitation', () => navigation.goBack());
-  useLeaveGuard(form.unsaved);
+  useLeaveGuard(form);
   return (
     <Page
       header={<TitleBar title={name} />}

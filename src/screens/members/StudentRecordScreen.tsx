@@ -20,6 +20,7 @@ import {
 } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
+import { contactText } from '../../utils';
 import { AboutStudent } from '../home/AboutStudent';
 import { EnrollmentNotice } from '../home/EnrollmentNotice';
 import { ResetRecord } from '../settings/ResetRecord';
@@ -84,7 +85,7 @@ function StudentRecord({ student }: { student: Student }) {
               <FactRow
                 key={kind}
                 label={t(`account.${kind}`)}
-                value={account.data[kind]}
+                value={contactText(account.data[kind])!}
               />
             ),
         )}

@@ -49,9 +49,10 @@ export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
       navigation.goBack();
     },
   );
-  useLeaveGuard(form.unsaved);
+  useLeaveGuard(form);
   const slots = form.field('slots');
-  const isFull = form.editing && requested.length >= MAX_OPEN_REQUESTS;
+  const isFull =
+    !form.busy && !form.saved && requested.length >= MAX_OPEN_REQUESTS;
   return (
     <Page
       header={<TitleBar title={t('mentoring.new')} />}

@@ -14,6 +14,7 @@ import {
 import { useCallForm, useMember } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';
+import { contactText } from '../../utils';
 import { ContactFields } from '../members/ContactFields';
 
 function ContactSheet({ onClose }: { onClose(): void }) {
@@ -21,7 +22,7 @@ function ContactSheet({ onClose }: { onClose(): void }) {
   const { email, phone } = useMember();
   const form = useCallForm(
     'saveContact',
-    { email: email ?? '', phone: phone ?? '', password: '' },
+    { email: email ?? '', phone: contactText(phone) ?? '', password: '' },
     onClose,
   );
   return (
@@ -49,7 +50,10 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         <FactRow label={t('members.name')} value={name} />
         <FactRow label={t('account.signsInAs')} value={login ?? ''} />
         <FactRow label={t('account.email')} value={email ?? t('common.none')} />
-        <FactRow label={t('account.phone')} value={phone ?? t('common.none')} />
+        <FactRow
+          label={t('account.phone')}
+          value={contactText(phone) ?? t('common.none')}
+        />
       </Card>
       <Stack>
         <MenuRow

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import type { DayDigest } from '../../../domain/attendance/branch-stats';
 import { lateOrAbsent } from '../../../domain/attendance/branch-stats';
 import { type Attendance } from '../../../domain/attendance/model';
-import { type IsoDate } from '../../../domain/common/calendar';
+import { clockTimeAt } from '../../../domain/common/calendar';
 import {
   AttendanceMark,
   EmptyState,
@@ -9,7 +11,12 @@ import {
   PersonRow,
   TabHeader,
 } from '../../components';
-import { useBranchStats, useOfflineBanner, usePeriod } from '../../hooks';
+import {
+  useBranch,
+  useBranchStats,
+  useOfflineBanner,
+  usePeriod,
+} from '../../hooks';
 import { useWords } from '../../i18n';
 import { dotted } from '../../utils';
 import { BranchFigures } from './BranchFigures';
@@ -20,9 +27,14 @@ export function BranchStatsScreen() {
   const { navigate } = useNavigation();
   const period = usePeriod();
   const stats = useBranchStats(period.dates);
-  const marked = (mark: Attendance, days: IsoDate[]) =>
+  const { timezone } = useBranch();
+  const when = (day: DayDigest) =>
+    period.unit === 'week'
+      ? date(day.date, 'weekday')
+      : day.arrivedAt && clockTimeAt(day.arrivedAt, timezone);
+  const marked = (mark: Attendance, days: DayDigest[]) =>
     days.length > 0 &&
-    `${t(`attendance.${mark}`)}: ${days.map(day => date(day, 'weekday')).join(', ')}`;
+    compact([t(`attendance.${mark}`), days.map(when).join(', ')]).join(': ');
   return (
     <ListPage
       header={
@@ -51,7 +63,7 @@ export function BranchStatsScreen() {
           onPress={() =>
             navigate('StudentStats', {
               studentId: id,
-              date: absent[0] ?? late[0],
+              date: (absent[0] ?? late[0])?.date,
             })
           }
         >

@@ -13,6 +13,10 @@ export function ReviewScreen() {
   const review = useReview();
   const [openId, setOpenId] = useState<string | null>(null);
   const open = review.data?.find(({ id }) => id === openId);
+  // A record that has left the list must not open by itself if it comes back.
+  if (openId && !open) {
+    setOpenId(null);
+  }
   return (
     <>
       <ListPage
