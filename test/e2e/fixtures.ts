@@ -5,6 +5,7 @@ import { openBranch, stored } from '../support/branch';
 import { asPhone, PHONE } from '../support/chromium';
 import { missingIndexes } from '../support/indexes';
 import { noonZone } from '../support/times';
+import { endAbandonedStreams } from './streams';
 
 connectAdmin();
 
@@ -47,6 +48,7 @@ export const test = base.extend({
       );
       const page = asPhone(await context.newPage());
       pages.push(page);
+      page.endStreams = endAbandonedStreams(page);
       page.shows = async (...texts) => {
         for (const text of texts) {
           await expect(page.text(text).first()).toBeVisible();
@@ -66,8 +68,8 @@ export const test = base.extend({
           path: testInfo.outputPath(`phone-${index}.png`),
         });
       }
-      await page.hangUp();
       await page.context().close();
+      await page.endStreams();
     }
     expect([...faults, ...(await missingIndexes(PROJECT_ID))]).toEqual([]);
   },

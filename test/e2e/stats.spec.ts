@@ -70,7 +70,7 @@ test("on a Sunday, a phone in Los Angeles shows Seoul's week and times", async (
   await branch.tap(student, 'in 08:50, in 13:00, out 18:00', from);
   const app = await phone(student, { timezoneId: 'America/Los_Angeles' });
   await app.clock.setFixedTime(branch.at('23:00', sunday));
-  await app.shows('Out');
+  await app.shows(/^Sun /);
   await app.press('Stats');
   await app.press('Week', 'radio');
   await app.shows('17 h 30 min', '95%', 'No exit recorded');

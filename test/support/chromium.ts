@@ -110,11 +110,6 @@ export function asPhone(page) {
         },
         visible ? 'visible' : 'hidden',
       ),
-    /** Has the app end its listeners. The emulator would go on serving those of a page that just closes. */
-    async hangUp() {
-      const ended = page.waitForRequest(/TYPE=terminate/, { timeout: 1000 });
-      await Promise.allSettled([ended, page.evaluate(reportNetwork, false)]);
-    },
     saved: () => page.evaluate(() => JSON.stringify(localStorage)),
   });
 }

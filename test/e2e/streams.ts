@@ -1,0 +1,27 @@
+/**
+ * Ends each Firestore stream that a page has left behind. The emulator would go on running
+ * its queries at every write, and slow down. Gives a function that ends the last ones.
+ */
+export function endAbandonedStreams(page) {
+  const seen = new Set();
+  const current = new Map();
+
+  function end(url) {
+    url.searchParams.set('TYPE', 'terminate');
+    // The stream may have ended already.
+    return fetch(url).catch(() => {});
+  }
+
+  page.on('request', request => {
+    const url = new URL(request.url());
+    const id = url.searchParams.get('SID');
+    if (id && !seen.has(id)) {
+      seen.add(id);
+      if (current.has(url.pathname)) {
+        end(current.get(url.pathname));
+      }
+      current.set(url.pathname, url);
+    }
+  });
+  return () => Promise.all([...current.values()].map(end));
+}
