@@ -1,3 +1,5 @@
+import { get } from 'node:http';
+
 /**
  * Ends each Firestore stream that a page has left behind. The emulator would go on running
  * its queries at every write, and slow down. Gives a function that ends the last ones.
@@ -8,8 +10,10 @@ export function endAbandonedStreams(page) {
 
   function end(url) {
     url.searchParams.set('TYPE', 'terminate');
-    // The stream may have ended already.
-    return fetch(url).catch(() => {});
+    // The emulator drops the connection afterwards, so it must not go back into fetch's pool.
+    return new Promise(resolve =>
+      get(url, { agent: false }, resolve).on('error', resolve),
+    );
   }
 
   page.on('request', request => {
