@@ -45,7 +45,6 @@ export * from './layout/Divider';
 export * from './layout/ListPage';
 export * from './layout/Page';
 export * from './layout/PageFrame';
-export * from './layout/SideScroll';
 export * from './layout/Stack';
 export * from './rows/FactRow';
 export * from './rows/Identity';

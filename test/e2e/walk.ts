@@ -55,13 +55,9 @@ export async function take(app, step, language) {
   );
 }
 
-/** Runs in the page: text that reaches past the screen's edge. A row of choices may scroll there. */
+/** Runs in the page: text that reaches past the screen's edge. */
 const spilling = () =>
-  [
-    ...document.querySelectorAll(
-      '[dir=auto]:not([aria-hidden=true] *, [role=radiogroup] *)',
-    ),
-  ]
+  [...document.querySelectorAll('[dir=auto]:not([aria-hidden=true] *)')]
     .filter(text => text.getBoundingClientRect().right > window.innerWidth + 1)
     .map(text => text.textContent);
 

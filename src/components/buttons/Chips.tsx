@@ -16,16 +16,28 @@ interface ChipProps {
   checked: boolean;
   unread?: number;
   role: 'radio' | 'checkbox';
+  /** Narrower, where many share a row. */
+  dense?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, checked, unread = 0, ...touch }: ChipProps) {
+export function Chip({
+  label,
+  checked,
+  unread = 0,
+  dense,
+  ...touch
+}: ChipProps) {
   const { accentFill, card } = useColors();
   return (
     <Touchable
       {...touch}
       aria-checked={checked}
-      style={[styles.chip, { backgroundColor: checked ? accentFill : card }]}
+      style={[
+        styles.chip,
+        dense && styles.dense,
+        { backgroundColor: checked ? accentFill : card },
+      ]}
     >
       <Text
         weight="medium"
@@ -39,7 +51,7 @@ export function Chip({ label, checked, unread = 0, ...touch }: ChipProps) {
   );
 }
 
-interface ChipsProps<T> {
+interface ChipsProps<T> extends Pick<ChipProps, 'dense'> {
   label: string;
   options: Option<T>[];
   value: T;
@@ -55,6 +67,7 @@ export function Chips<T extends string>({
   value,
   onChange,
   joined,
+  dense,
 }: ChipsProps<T>) {
   const { card } = useColors();
   return (
@@ -68,6 +81,7 @@ export function Chips<T extends string>({
         <Chip
           key={option.value}
           role="radio"
+          dense={dense}
           label={option.label}
           unread={option.unread}
           checked={option.value === value}
@@ -89,5 +103,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     overflow: 'hidden',
   },
+  dense: { paddingHorizontal: space.md },
   joined: { gap: 0, borderRadius: radius.pill },
 });

@@ -37,12 +37,15 @@ export function TitleBar({ title, action, children }: TitleBarProps) {
           {title}
         </Text>
       )}
-      <Row style={styles.action}>{action}</Row>
+      <Row style={[styles.action, !children && styles.counterweight]}>
+        {action}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, paddingHorizontal: space.xs },
-  action: { minWidth: TOUCH_SIZE, paddingRight: space.sm },
+  action: { paddingRight: space.sm },
+  counterweight: { minWidth: TOUCH_SIZE },
 });

@@ -43,8 +43,13 @@ export function MealOrdersScreen({ navigation }: ScreenProps<'MealOrders'>) {
           date={calendarDateAt(createdAt, timezone)}
           title={money(amount, currency)}
           detail={dotted(
-            t('meals.count', { count: lines.length }),
-            date(month, 'month'),
+            t('meals.forMonth', {
+              meals: t('meals.count', { count: lines.length }),
+              month: date(month, 'month'),
+            }),
+            t('meals.orderedOn', {
+              date: date(calendarDateAt(createdAt, timezone), 'short'),
+            }),
             refundedAmount > 0 &&
               t('meals.refundedAmount', {
                 amount: money(refundedAmount, currency),

@@ -9,7 +9,6 @@ import {
   PersonRow,
   PillButton,
   SearchField,
-  SideScroll,
   TitleBar,
 } from '../../components';
 import type { MemberGroup } from '../../hooks';
@@ -56,17 +55,16 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
               value={search}
               onChange={setSearch}
             />
-            <SideScroll>
-              <Chips
-                label={t('members.title')}
-                options={MEMBER_GROUPS.map(value => ({
-                  value,
-                  label: t(`members.groups.${value}`),
-                }))}
-                value={group}
-                onChange={next => setGroup(next)}
-              />
-            </SideScroll>
+            <Chips
+              dense
+              label={t('members.title')}
+              options={MEMBER_GROUPS.map(value => ({
+                value,
+                label: t(`members.groups.${value}`),
+              }))}
+              value={group}
+              onChange={next => setGroup(next)}
+            />
           </>
         }
         footer={
