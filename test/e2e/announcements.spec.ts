@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { writeAnnouncement } from '../../dev/functions/owners-writes';
+import { doc } from '../../functions/src/common/store';
 import { stored } from '../support/branch';
 import { expect, reachable, test } from './fixtures';
 
@@ -52,6 +53,8 @@ test('the list is paged with pinned ones first, counts unread without permission
   phone,
 }) => {
   const student = await branch.student();
+  // A busy emulator can report a watched document as missing just after it was made, and the SDK then ignores it.
+  await doc('announcementMarks', student.id).set({ readIds: [] });
   const start = Date.now();
   for (const number of range(25)) {
     await writeAnnouncement(
