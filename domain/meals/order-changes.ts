@@ -1,12 +1,12 @@
 import { intersection, pick, sumBy, unionBy } from 'es-toolkit';
 import { MINUTE, type IsoDate } from '../common/calendar';
-import type { Refund } from './model';
 import {
   totalPrice,
   type Cancellation,
   type GatewayEvent,
   type MealOrder,
   type OrderStatus,
+  type Refund,
 } from './model';
 
 /** How long a payer has to pay, and then how long a late webhook has to come. */

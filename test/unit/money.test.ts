@@ -41,3 +41,12 @@ test('a gateway that hangs is given up on', async () => {
   jest.useRealTimers();
   expect(await outcome).toMatch(/timed out/);
 });
+
+test.each([
+  ['KRW', '5,000'],
+  ['USD', '5.50'],
+])('a refused price in %s suggests %s', (currency, example) => {
+  expect(typedPrice(currency).safeParse('free').error.issues).toMatchObject([
+    { params: { problem: 'price', example } },
+  ]);
+});

@@ -1,6 +1,5 @@
 import type { DoorEvent } from '../../../domain/attendance/door-event';
-import type { Schedule } from '../../../domain/branch/hours';
-import { branchDateAt } from '../../../domain/branch/hours';
+import { branchDateAt, type Schedule } from '../../../domain/branch/hours';
 import type { Branch } from '../../../domain/branch/model';
 import type { StudentDay } from './day-book';
 

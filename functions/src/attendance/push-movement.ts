@@ -1,6 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import type { Tap } from '../../../domain/attendance/model';
-import { dailyStatId } from '../../../domain/attendance/model';
+import { dailyStatId, type Tap } from '../../../domain/attendance/model';
 import type { Student } from '../../../domain/branch/model';
 import { clockTimeAt, MINUTE } from '../../../domain/common/calendar';
 import { branchOf, parentIdsOf } from '../branch/lookups';

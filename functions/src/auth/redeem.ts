@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { type Invitation, type User } from '../../../domain/auth/model';
+import type { Invitation, User } from '../../../domain/auth/model';
 import { MINUTE } from '../../../domain/common/calendar';
 import { Refusal, refuseUnless } from '../../../domain/common/refusal';
 import { linkChild } from '../branch/family';

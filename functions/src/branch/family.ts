@@ -1,6 +1,9 @@
 import { compact, difference, partition, uniq } from 'es-toolkit';
-import type { Invitation } from '../../../domain/auth/model';
-import { parentLinkId, type User } from '../../../domain/auth/model';
+import {
+  parentLinkId,
+  type Invitation,
+  type User,
+} from '../../../domain/auth/model';
 import type { Student } from '../../../domain/branch/model';
 import { refuseUnless } from '../../../domain/common/refusal';
 import { cancelInvitations, unusedInvitations } from '../auth/invitations';

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { Tone } from '../../themes';
-import { radius, TOUCH_SIZE, useColors } from '../../themes';
+import { radius, TOUCH_SIZE, useColors, type Tone } from '../../themes';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
 import { Touchable } from './Touchable';

@@ -1,5 +1,4 @@
-import type { Ref } from 'react';
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -8,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../themes';
-import { type PageFrameProps } from './PageFrame';
+import type { PageFrameProps } from './PageFrame';
 import { PageFooter, PageGround, useBottomSpace } from './PageParts';
 
 export type PageScroller = KeyboardAwareScrollViewRef;

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { PageGroundProps } from './PageParts';
-import { PageFooter, PageGround } from './PageParts';
+import { PageFooter, PageGround, type PageGroundProps } from './PageParts';
 
 export interface PageFrameProps extends PageGroundProps {
   /** Stays above the keyboard and the tab bar. */

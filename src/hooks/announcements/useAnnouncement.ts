@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { type Announcement } from '../../../domain/announcements/model';
+import type { Announcement } from '../../../domain/announcements/model';
 import { useDevice } from '../../device';
 import {
   announcementFeed,

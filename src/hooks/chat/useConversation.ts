@@ -1,10 +1,12 @@
 import { uniqBy } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { Message } from '../../../domain/chat/model';
-import { sidesFor, type ChatRoom } from '../../../domain/chat/model';
-import type { QueuedMessage } from '../../redux';
-import { usePhoneState } from '../../redux';
+import {
+  sidesFor,
+  type ChatRoom,
+  type Message,
+} from '../../../domain/chat/model';
+import { usePhoneState, type QueuedMessage } from '../../redux';
 import { markRoomRead, messagesFeed } from '../../services';
 import { useMember } from '../auth/useSession';
 import { usePaged } from '../data/usePaged';

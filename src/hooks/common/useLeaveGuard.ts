@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { SubmittedForm } from '../../components';
-import { useConfirm } from '../../components';
+import { useConfirm, type SubmittedForm } from '../../components';
 import { useWords } from '../../i18n';
 
 /** Asks before a screen with unsaved typing is left. */

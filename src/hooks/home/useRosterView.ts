@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit';
 import { useState } from 'react';
-import { type Whereabouts } from '../../../domain/attendance/presence';
+import type { Whereabouts } from '../../../domain/attendance/presence';
 import { isEnrolledOn, type Student } from '../../../domain/branch/model';
 import { matchesSearch } from '../../utils';
 import { useRoster } from '../branch/useRoster';

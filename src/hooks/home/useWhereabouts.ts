@@ -1,6 +1,6 @@
 import { whereaboutsOf } from '../../../domain/attendance/presence';
 import { frameOf } from '../../../domain/branch/hours';
-import { type Student } from '../../../domain/branch/model';
+import type { Student } from '../../../domain/branch/model';
 import { useBranch, useToday } from '../branch/useScope';
 import { useNow } from '../common/useClock';
 

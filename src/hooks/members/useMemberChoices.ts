@@ -1,12 +1,12 @@
 import { compact, sortBy } from 'es-toolkit';
 import type { User } from '../../../domain/auth/model';
 import { startOf } from '../../../domain/mentoring/model';
-import type { Question } from '../../components';
 import {
   showToast,
   useConfirm,
   type IconName,
   type MenuRowProps,
+  type Question,
 } from '../../components';
 import { useWords } from '../../i18n';
 import { ongoingRequestsFeed } from '../../services';

@@ -1,6 +1,9 @@
 import { keyBy } from 'es-toolkit';
-import type { Newcomer, User } from '../../../domain/auth/model';
-import { newcomersAmong } from '../../../domain/auth/model';
+import {
+  newcomersAmong,
+  type Newcomer,
+  type User,
+} from '../../../domain/auth/model';
 import { matchesSearch, sortedBy } from '../../utils';
 import { useDirectory, useRemovedMembers } from '../branch/useDirectory';
 import { together } from '../data/together';

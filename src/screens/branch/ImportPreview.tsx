@@ -2,7 +2,6 @@ import { countBy, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { ImportRow, RosterPreview } from '../../../domain/branch/roster';
 import { Refusal } from '../../../domain/common/refusal';
-import type { PageFrameProps } from '../../components';
 import {
   Card,
   CountTile,
@@ -14,6 +13,7 @@ import {
   Stack,
   Tag,
   Text,
+  type PageFrameProps,
 } from '../../components';
 import { useWords } from '../../i18n';
 import { contactText, dotted } from '../../utils';

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import type { User } from '../../../domain/auth/model';
-import type { MealOrder } from '../../../domain/meals/model';
-import { mayCancel } from '../../../domain/meals/model';
+import { mayCancel, type MealOrder } from '../../../domain/meals/model';
 import { EmptyState, Notice } from '../../components';
 import { useMember } from '../../hooks';
 import { useWords } from '../../i18n';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type User } from '../../../domain/auth/model';
+import type { User } from '../../../domain/auth/model';
 import {
   Chips,
   ChoiceSheet,
@@ -11,13 +11,13 @@ import {
   SearchField,
   TitleBar,
 } from '../../components';
-import type { MemberGroup } from '../../hooks';
 import {
   MEMBER_GROUPS,
   useMember,
   useMemberChoices,
   useMemberGroup,
   useOfflineBanner,
+  type MemberGroup,
 } from '../../hooks';
 import { useWords } from '../../i18n';
 import type { ScreenProps } from '../../types';

@@ -15,7 +15,7 @@ import {
   Tag,
   Text,
 } from '../../components';
-import { type Period } from '../../hooks';
+import type { Period } from '../../hooks';
 import { useWords } from '../../i18n';
 
 export function BranchFigures({

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import type { DayDigest } from '../../../domain/attendance/branch-stats';
-import { lateOrAbsent } from '../../../domain/attendance/branch-stats';
-import { type Attendance } from '../../../domain/attendance/model';
+import {
+  lateOrAbsent,
+  type DayDigest,
+} from '../../../domain/attendance/branch-stats';
+import type { Attendance } from '../../../domain/attendance/model';
 import { clockTimeAt } from '../../../domain/common/calendar';
 import {
   AttendanceMark,

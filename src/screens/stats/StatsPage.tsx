@@ -1,7 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { monthOf, type IsoDate } from '../../../domain/common/calendar';
-import type { PageScroller } from '../../components';
-import { EmptyState, Loaded, Page } from '../../components';
+import { EmptyState, Loaded, Page, type PageScroller } from '../../components';
 import {
   useOfflineBanner,
   useStudent,
