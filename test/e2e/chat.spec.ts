@@ -188,7 +188,7 @@ test('a message refused for good can be deleted, and the others still send', asy
   await app.say('Too late');
   await doc('users', teacher.id).update({ active: false });
   await app.goOnline();
-  await app.shows(/^Failed/, /takes no more messages/);
+  await app.shows(/takes no more messages/, /^Failed/);
   await app.press('Back');
   await app.chatWith(/Branch desk/);
   await app.shows(/teachers can read this chat/);
@@ -199,6 +199,27 @@ test('a message refused for good can be deleted, and the others still send', asy
   await app.press('Delete');
   await app.confirm('Delete');
   await app.shows('No messages yet');
+});
+
+test('a message that is denied while its room is open is sent again, in its place', async ({
+  branch,
+  phone,
+}) => {
+  const { app, sent } = await inRoom(branch, phone);
+  await app.route(
+    /documents:commit/,
+    route =>
+      route.fulfill({
+        status: 403,
+        json: {
+          error: { status: 'PERMISSION_DENIED', message: 'A look-up failed' },
+        },
+      }),
+    { times: 1 },
+  );
+  await app.say('First');
+  await app.say('Second');
+  await expect.poll(sent).toEqual(['First', 'Second']);
 });
 
 test('messages that reach an open room in the background stay unread until the app returns', async ({

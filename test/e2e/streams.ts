@@ -2,7 +2,7 @@ import { get } from 'node:http';
 
 /**
  * Ends each Firestore stream that a page has left behind. The emulator would go on running
- * its queries at every write, and slow down. Gives a function that ends the last ones.
+ * its queries, and slow down. Gives a function that ends the last ones.
  */
 export function endAbandonedStreams(page) {
   const seen = new Set();

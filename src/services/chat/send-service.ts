@@ -16,9 +16,8 @@ export async function sendMessage({
   ).catch(error => isRefusal(error, 'forbidden') || Promise.reject(error));
   // This read also brings it into the open room. If the sign-in has ended, it fails, and the message waits.
   if (!(await getDocFromServer(ref)).exists()) {
-    const sender = await getDocFromServer(docRef('users', message.senderId));
-    throw new Refusal(
-      sender.get('name') === message.senderName ? 'cannotChat' : 'offline',
-    );
+    // The rules also deny when one of their look-ups fails, or the sender has just been renamed.
+    const room = await getDocFromServer(docRef('chatRooms', message.roomId));
+    throw new Refusal(room.get('open') ? 'offline' : 'cannotChat');
   }
 }
