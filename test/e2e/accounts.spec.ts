@@ -67,13 +67,14 @@ test('without "stay signed in" nothing is left on the phone', async ({
 }) => {
   const student = await branch.student();
   const app = await phone();
-  await app.clock.install();
   await app.press('Stay signed in', 'checkbox');
   await app.signIn(student, 'not-the-password');
   await app.shows('The ID or password is not right.');
   await app.signIn(student);
   await app.shows('Not arrived today');
-  await app.clock.runFor('01:05');
+  // Going to the background saves the cache, within a second.
+  await app.setVisible(false);
+  await app.waitForTimeout(2500);
   expect(await app.saved()).not.toContain(student.id);
   await app.reload();
   await app.shows('Sign in to your study room');

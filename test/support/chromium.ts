@@ -91,8 +91,8 @@ export function asPhone(page) {
       await page.confirm('Sign out');
     },
     async goOffline() {
-      await page.route(isBackend, route => route.abort());
       await setOnline(false);
+      await page.route(isBackend, route => route.abort());
     },
     async goOnline() {
       await page.unroute(isBackend);
